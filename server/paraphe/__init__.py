@@ -1,0 +1,1 @@
+"""The Paraphe API server."""

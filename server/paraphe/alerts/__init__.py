@@ -1,0 +1,1 @@
+"""Mail to the office about batches that need attention."""

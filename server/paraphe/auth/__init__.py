@@ -1,0 +1,1 @@
+"""Sign-in through the platform, and the server's own access and refresh tokens."""

@@ -1,0 +1,1 @@
+"""The user's companies, roles and membership checks."""

@@ -1,0 +1,1 @@
+"""Slip PDFs and roadside inspection links."""

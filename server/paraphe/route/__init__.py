@@ -1,0 +1,1 @@
+"""A company's open slips and collection points."""

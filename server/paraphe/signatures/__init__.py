@@ -1,0 +1,1 @@
+"""Signature batches: grouped producer and carrier signatures."""

@@ -1,0 +1,1 @@
+"""Positions and access notes of collection sites, shared within a company."""
