@@ -22,7 +22,7 @@ export interface ListableStorage extends KeyValueStorage {
 export interface FileStorage {
   /** Resolves to null only when the file is absent. */
   readText(path: string): Promise<string | null>;
-  /** Creates parent directories. A reader sees the previous content or the new one, never a part. */
+  /** Creates parent directories. A failed or interrupted write never leaves a partial file. */
   write(path: string, content: string | Uint8Array): Promise<void>;
   exists(path: string): Promise<boolean>;
   /** Removes a file, or a directory with its content. An absent path is not an error. */
