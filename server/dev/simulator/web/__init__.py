@@ -1,0 +1,1 @@
+"""The HTTP interface: the platform's routes, and the controls under /control."""
