@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ColorToken } from '@/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the text or the label beside an icon carries its meaning. */
+export function Icon({ name, size = 24, color = 'foreground' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,5 @@
+export const vehicle = {
+  title: 'Vehicle',
+  truckPlate: 'Truck plate',
+  trailerPlate: 'Trailer plate (optional)',
+};

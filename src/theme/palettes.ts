@@ -1,0 +1,53 @@
+export const lightPalette = {
+  background: '#ffffff',
+  surfaceBar: '#f8f8fd',
+  surfaceInset: '#f0f0f8',
+  surfaceCard: '#ffffff',
+  divider: '#e0e2ec',
+  controlBorder: '#83879e',
+  scrim: 'rgba(10, 11, 20, 0.55)',
+  foreground: '#1a1b2e',
+  foregroundSubtle: '#434c5b',
+  brand: '#6366f1',
+  brandTint: '#ecedfd',
+  brandForeground: '#3f36bf',
+  brandFill: '#4f46e5',
+  onBrand: '#ffffff',
+  statusFailed: '#b91c1c',
+  statusFailedTint: '#fdecec',
+  statusPending: '#854d0e',
+  statusPendingTint: '#fdf5dc',
+  statusSynced: '#047857',
+  statusSyncedTint: '#e4f5ee',
+  training: '#fb923c',
+  onTraining: '#1a1b2e',
+};
+
+export type Palette = typeof lightPalette;
+export type ColorToken = keyof Palette;
+export type ColorScheme = 'light' | 'dark';
+
+export const darkPalette: Palette = {
+  background: '#0a0b14',
+  surfaceBar: '#111320',
+  surfaceInset: '#1a1d2e',
+  surfaceCard: '#0f111d',
+  divider: '#262a45',
+  controlBorder: '#646b8c',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+  foreground: '#e2e8f0',
+  foregroundSubtle: '#a3b0c4',
+  brand: '#6366f1',
+  brandTint: '#1a1c3d',
+  brandForeground: '#a5b4fc',
+  brandFill: '#4f46e5',
+  onBrand: '#ffffff',
+  statusFailed: '#f87171',
+  statusFailedTint: '#2e1a22',
+  statusPending: '#fbbf24',
+  statusPendingTint: '#272014',
+  statusSynced: '#34d399',
+  statusSyncedTint: '#0b2524',
+  training: '#fb923c',
+  onTraining: '#1a1b2e',
+};
