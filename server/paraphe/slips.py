@@ -1,10 +1,16 @@
 """The slip as the server and the app see it, independent of the platform's GraphQL types."""
 
+import hashlib
+import json
+from decimal import Decimal
 from enum import StrEnum
 
 from pydantic import Field
 
 from paraphe.schemas import ApiModel, Timestamp
+
+GRAMS_PER_TONNE = 1_000_000
+CONTENT_HASH_LENGTH = 16
 
 
 class SlipStatus(StrEnum):
@@ -160,3 +166,28 @@ class Slip(ApiModel):
     earlier_signatures: list[EarlierSignature] = Field(
         description="Oldest first; excludes the `emitted` and `takenOver` signatures above."
     )
+
+
+def convert_to_grams(tonnes: Decimal) -> int:
+    return round(tonnes * GRAMS_PER_TONNE)
+
+
+def compute_content_hash(slip: Slip) -> str:
+    """Return a hash of what the signers approve on `slip`.
+
+    It ignores what signing or an office can change without changing the load: the status, the
+    signatures, contacts, plates, the quantity type and the order of the packaging.
+    """
+    content = [
+        [party.org_id or party.name for party in (slip.producer, slip.origin, slip.destination)],
+        [slip.origin.address, slip.destination.address, slip.destination.processing_operation],
+        [slip.waste_code, slip.waste_label, slip.is_dangerous, slip.is_pop],
+        sorted(slip.consistences),
+        [slip.adr_mention, slip.non_road_mention],
+        slip.quantity_grams,
+        sorted(
+            (item.type, item.other_label or "", float(item.volume_liters or 0), item.count)
+            for item in slip.packaging
+        ),
+    ]
+    return hashlib.sha256(json.dumps(content).encode()).hexdigest()[:CONTENT_HASH_LENGTH]
