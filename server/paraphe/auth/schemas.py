@@ -14,6 +14,14 @@ class AuthorizeQuery(BaseModel):
     redirect_uri: str = Field(max_length=500)
 
 
+class PlatformCallbackQuery(BaseModel):
+    """The platform's redirect: `code` after consent, `error` otherwise."""
+
+    state: str = Field(min_length=1, max_length=200)
+    code: str | None = Field(default=None, max_length=200)
+    error: str | None = Field(default=None, max_length=200)
+
+
 class CodeExchangeRequest(ApiModel):
     code: str = Field(min_length=1, max_length=200)
     code_verifier: str = Field(pattern=r"^[A-Za-z0-9._~-]{43,128}$")

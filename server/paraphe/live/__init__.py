@@ -1,0 +1,1 @@
+"""Live updates: tells a company's phones that its route changed."""
