@@ -1,0 +1,52 @@
+import { pluralize } from './plural';
+
+export const pending = {
+  title: 'Pending actions',
+  emptyTitle: 'Everything has been sent',
+  emptyMessage: 'A pickup signed without network waits here until it reaches Trackdéchets.',
+  statuses: {
+    waiting: 'Saved on this phone',
+    sending: 'Sending',
+    exhausted: 'Not sent',
+    codeRefused: 'Refused',
+    refused: 'Refused',
+    conflict: 'Changed elsewhere',
+    sent: 'Sent',
+  },
+  slipStates: {
+    pending: 'Pending',
+    signed: 'Signed',
+    refused: 'Not signed',
+    conflict: 'Not signed',
+  },
+  signedAt: (dateTime: string, age: string) => `Signed ${dateTime} (${age})`,
+  waitingHint: 'It will be sent by itself as soon as there is network.',
+  platformMessage: (message: string) => `Trackdéchets says: “${message}”`,
+  changedFields: {
+    producer: 'Producer',
+    origin: 'Collection site',
+    destination: 'Destination',
+    waste: 'Waste',
+    adrMention: 'ADR mention',
+    quantity: 'Quantity',
+    packaging: 'Packaging',
+  },
+  valueBefore: 'As signed',
+  valueAfter: 'Now',
+  noValue: 'None',
+  enterCode: 'Enter the code again',
+  callProducer: 'Call the producer',
+  sendNow: 'Send now',
+  signAgain: 'Sign again',
+  editVehicle: 'Edit the vehicle',
+  dismiss: 'Understood',
+  discard: {
+    label: 'Discard',
+    title: 'Discard this pickup?',
+    message: (pointName: string, count: number) =>
+      `The signatures and corrected quantities taken at ${pointName} for ${pluralize(count, 'slip', 'slips')} will be erased from this phone.`,
+    warning: 'If the load is on your truck, it has no valid papers until you sign again.',
+    confirm: 'Discard the pickup',
+    cancel: 'Keep it',
+  },
+};

@@ -1,0 +1,23 @@
+export const pickupLog = {
+  title: 'Pickup log',
+  scopes: { own: 'Your pickups', company: 'All the company’s pickups' },
+  statuses: {
+    SIGNED: 'Signed',
+    PARTLY_SIGNED: 'Partly signed',
+    IN_PROGRESS: 'In progress',
+    CONFLICT: 'Changed elsewhere',
+    REFUSED: 'Refused',
+    REPLACED: 'Sent again',
+    DISCARDED: 'Discarded',
+  },
+  driver: 'Driver',
+  account: 'Account',
+  producerSigner: 'For the producer',
+  receivedAt: 'Received',
+  correctedFrom: (value: string) => `Corrected from ${value}`,
+  export: 'Export as CSV',
+  loadMore: 'Show older pickups',
+  emptyTitle: 'No pickups yet',
+  emptyMessage: 'Each pickup appears here once it has reached the server, whatever its result.',
+  loadFailed: 'The log could not be loaded',
+};

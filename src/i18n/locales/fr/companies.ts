@@ -1,0 +1,13 @@
+import type { Translations } from '../en';
+
+export const companies: Translations['companies'] = {
+  title: 'Votre établissement',
+  signedInAs: (name) => `Compte de ${name}`,
+  current: 'Actuel',
+  readOnly: 'Lecture seule\u00a0: vous ne pouvez pas signer',
+  dormant: 'En sommeil\u00a0: signatures refusées',
+  emptyTitle: 'Aucun transporteur sur ce compte',
+  emptyMessage:
+    'Demandez à votre bureau de vous inviter dans son établissement sur Trackdéchets, puis actualisez.',
+  loadFailed: 'Impossible de charger vos établissements',
+};
