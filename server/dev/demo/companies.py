@@ -133,6 +133,14 @@ LABORATORY = DemoCompany(
     7385,
 )
 
+TRAINING_PLANT = DemoCompany(
+    30,
+    "Centre de Traitement École",
+    "5 route du Simulateur 77000 Melun",
+    "Alex Colin",
+    8030,
+    _FACILITY,
+)
 TRAINING_WORKSHOP = DemoCompany(
     31, "Atelier École", "1 rue de l'Apprentissage 77000 Melun", "Camille Renaud", 1234
 )

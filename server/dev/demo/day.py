@@ -62,15 +62,17 @@ class _DayBuilder:
         )
 
     def build_options(self, waste: Waste, packaging_count: int, round_label: str) -> SlipOptions:
-        facility = _FACILITIES_BY_OPERATION.get(
-            waste.processing_operation, companies.RECYCLING_PLANT
-        )
         return {
             **waste.build_options(packaging_count),
-            "facility": self.get_company(facility),
+            "facility": self.get_company(self._select_facility(waste)),
             "custom_info": round_label,
             "created_at": self.register.clock() - timedelta(days=2),
         }
+
+    def _select_facility(self, waste: Waste) -> DemoCompany:
+        if self.register.environment == "sandbox":
+            return companies.TRAINING_PLANT
+        return _FACILITIES_BY_OPERATION.get(waste.processing_operation, companies.RECYCLING_PLANT)
 
     def add_slips(
         self,

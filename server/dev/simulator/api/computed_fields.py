@@ -15,7 +15,7 @@ def _list_companies(user: User, context: RequestContext) -> list[Company]:
 
 
 def _get_role(company: Company, context: RequestContext) -> Role | None:
-    return context.user and context.register.get_roles(context.user).get(company.org_id)
+    return context.register.get_roles(context.user).get(company.org_id) if context.user else None
 
 
 def _list_permissions(company: Company, context: RequestContext) -> list[str]:

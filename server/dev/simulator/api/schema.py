@@ -41,8 +41,10 @@ _ROOT_RESOLVERS: dict[str, RootResolver] = {
 }
 
 
-def _resolve_root_field(_root: None, info: GraphQLResolveInfo, **arguments: object) -> object:
-    context: RequestContext = info.context
+def _resolve_root_field(
+    _root: None, info: GraphQLResolveInfo[RequestContext], **arguments: object
+) -> object:
+    context = info.context
     context.executed_operations.append(info.field_name)
     context.simulator.log.record_operation(info.field_name)
     if context.user is None:
@@ -62,7 +64,7 @@ def _create_computed_resolver(
 def _create_stored_resolver(field_name: str) -> GraphQLFieldResolver:
     attribute_name = to_snake(field_name)
 
-    def resolve_field(source: object, _info: GraphQLResolveInfo) -> object:
+    def resolve_field(source: object, _info: GraphQLResolveInfo[RequestContext]) -> object:
         value = source[field_name] if isinstance(source, dict) else getattr(source, attribute_name)
         return filter_html(value) if isinstance(value, str) else value
 

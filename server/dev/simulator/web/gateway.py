@@ -103,6 +103,6 @@ def _inject_fault(fault: Fault) -> Response | None:
 
 
 def _reset_connection() -> Iterator[bytes]:
-    """A body that fails before its first byte, so the server closes the socket without a reply."""
+    """A body that fails before its first byte, so the server closes the socket mid-reply."""
     yield from ()
     raise ConnectionResetError(errno.ECONNRESET, "reply dropped by an injected fault")
