@@ -8,12 +8,14 @@ from paraphe.auth import views as auth_views
 from paraphe.auth.authentication import init_authentication
 from paraphe.auth.commands import rotate_keys
 from paraphe.companies import views as company_views
+from paraphe.documents import views as document_views
 from paraphe.error_handlers import init_error_handlers
 from paraphe.extensions import compress, db, limiter, migrate
 from paraphe.live.sockets import init_sockets
 from paraphe.logs import init_request_logging
 from paraphe.mail import init_mail
 from paraphe.openapi import Application
+from paraphe.route import views as route_views
 from paraphe.runtime import REDIS_TIMEOUT_SECONDS, Runtime
 from paraphe.schemas import Environment
 from paraphe.settings import Settings
@@ -25,6 +27,8 @@ BLUEPRINTS = [
     health.blueprint,
     auth_views.blueprint,
     company_views.blueprint,
+    route_views.blueprint,
+    document_views.blueprint,
 ]
 
 

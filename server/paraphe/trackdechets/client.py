@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
@@ -42,6 +42,8 @@ from paraphe.trackdechets.state import SlipState
 
 MAX_PDFS_PER_REQUEST = 5
 MAX_PDF_BYTES = 10_000_000
+# Short, because the route waits for these counts but does not need them.
+COUNT_TIMEOUT_SECONDS = 3
 INSPECTION_LINK_LIFETIME = timedelta(minutes=30)
 UNREADABLE_FAILURES = (SignatureFailure.SLIP_DELETED, SignatureFailure.NOT_THE_CARRIER)
 
@@ -127,7 +129,9 @@ class PlatformClient:
         """Return the other slip families in which `company` is the carrier on an open slip."""
         identifier = "vatNumber" if company.is_foreign else "siret"
         variables = {"company": {identifier: {"_eq": company.org_id}}}
-        caller = self._create_caller(token, priority)
+        caller = replace(
+            self._create_caller(token, priority), timeout_seconds=COUNT_TIMEOUT_SECONDS
+        )
         data = caller.execute(Operation(operations.FAMILY_COUNTS_QUERY, variables)).get_data()
         counts = {family: parse_payload(Connection, data.get(family)) for family in SlipFamily}
         return [

@@ -13,7 +13,7 @@ from paraphe.trackdechets.errors import (
     PlatformForbiddenError,
     PlatformUnavailableError,
 )
-from paraphe.trackdechets.http import HttpSession, parse_json
+from paraphe.trackdechets.http import REQUEST_TIMEOUT_SECONDS, HttpSession, parse_json
 
 MAX_OPERATIONS_PER_REQUEST = 5
 MAX_ROOT_FIELDS_PER_OPERATION = 5
@@ -79,6 +79,7 @@ class GraphQLCaller:
     url: str
     token: str = field(repr=False)
     priority: Priority
+    timeout_seconds: float = REQUEST_TIMEOUT_SECONDS
 
     def execute(self, operation: Operation) -> Reply:
         return self.execute_all([operation])[0]
@@ -91,6 +92,7 @@ class GraphQLCaller:
             self.priority,
             "POST",
             self.url,
+            timeout_seconds=self.timeout_seconds,
             headers={"Authorization": f"Bearer {self.token}", "Content-Type": "application/json"},
             content=EncodedBody(bodies if is_array else bodies[0]),
         )

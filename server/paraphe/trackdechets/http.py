@@ -42,11 +42,6 @@ class HttpSession:
     def __init__(self, transport: httpx.BaseTransport | None = None) -> None:
         self._budget = RequestBudget()
         self._client = httpx.Client(
-            timeout=httpx.Timeout(
-                REQUEST_TIMEOUT_SECONDS,
-                connect=CONNECT_TIMEOUT_SECONDS,
-                pool=CONNECT_TIMEOUT_SECONDS,
-            ),
             limits=POOL_LIMITS,
             # All users share this client, so it must keep no session cookie.
             cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
@@ -56,15 +51,24 @@ class HttpSession:
     def close(self) -> None:
         self._client.close()
 
-    def send(self, priority: Priority, method: str, url: str, **options: Any) -> httpx.Response:
+    def send(
+        self,
+        priority: Priority,
+        method: str,
+        url: str,
+        timeout_seconds: float = REQUEST_TIMEOUT_SECONDS,
+        **options: Any,
+    ) -> httpx.Response:
         """Return the reply to a request built from `options`, those of `httpx.Client.request`.
 
         Raises PlatformUnavailableError on a transport failure, a timeout status or a 5xx, and
         PlatformRateLimitError when the rate limit or the budget of `priority` is reached.
         """
         self._budget.reserve_request(priority)
+        connect_seconds = min(timeout_seconds, CONNECT_TIMEOUT_SECONDS)
+        timeout = httpx.Timeout(timeout_seconds, connect=connect_seconds, pool=connect_seconds)
         try:
-            response = self._client.request(method, url, **options)
+            response = self._client.request(method, url, timeout=timeout, **options)
         except httpx.HTTPError as error:
             # The httpx exception holds the request, and with it the token and the producer code.
             raise PlatformUnavailableError(
