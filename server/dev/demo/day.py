@@ -162,6 +162,8 @@ def _add_special_pickups(day: _DayBuilder) -> None:
     for waste, status in ((wastes.PAINT, "RESEALED"), (wastes.AEROSOLS, "SIGNED_BY_TEMP_STORER")):
         options = day.build_options(waste, 6, "T3")
         options["status"] = status
+        first_leg = {"takenOverBy": "Élodie Marchand", "numberPlate": _SECOND_TRUCK["plate"]}
+        options["changes"] = {"takenOverBy": "Élodie Marchand", "transporters": {0: first_leg}}
         builders.add_temporary_storage_slip(
             register,
             carrier,

@@ -131,9 +131,9 @@ def find_leg_errors(register: Register, leg: Transporter, *, is_signing: bool) -
     if not leg.taken_over_at:
         yield from find_plate_errors(leg.number_plate)
     if len(leg.company.phone or "") > MAX_PHONE_LENGTH:
-        yield f"transporterCompanyPhone ne doit pas dépasser {MAX_PHONE_LENGTH} caractères"
+        yield f"transporterCompanyPhone must be at most {MAX_PHONE_LENGTH} characters"
     if leg.company.mail and not re.fullmatch(r"[^@\s]+@[^@\s]+\.[^@\s]+", leg.company.mail):
-        yield "transporterCompanyMail doit être un email valide"
+        yield "transporterCompanyMail must be a valid email"
     yield from _find_profile_errors(register, leg)
     if is_signing:
         yield from _find_missing_leg_fields(leg)

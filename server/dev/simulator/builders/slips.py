@@ -134,12 +134,16 @@ def build_slip(register: Register, carrier: Company, emitter: Fields, options: S
 def store_slip(register: Register, slip: Slip, options: SlipOptions) -> Slip:
     """Store the `SEALED` slip, then sign and patch it up to the `status` and `changes` options."""
     status = options.get("status", "SEALED")
-    slip = register.save_slip(slip, at=slip.created_at)
+    time = slip.created_at
+    slip = register.save_slip(slip, at=time)
     is_signed = status not in ("DRAFT", "SEALED", "CANCELED")
     if is_signed:
-        slip = office.sign_emission(register, slip.id, emitted_by=_get_signer_name(slip))
+        signer = _get_signer_name(slip)
+        slip = office.sign_emission(
+            register, slip.id, emitted_by=signer, emitted_at=time, logged_at=time
+        )
     if is_signed and status != "SIGNED_BY_PRODUCER":
-        slip = office.sign_transport(register, slip.id)
+        slip = office.sign_transport(register, slip.id, taken_over_at=time, logged_at=time)
     if status == "RECEIVED":
         slip = office.receive_slip(register, slip.id)
     if slip.status != status:
