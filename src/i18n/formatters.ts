@@ -12,6 +12,7 @@ export interface Formatters {
   formatTonnesValue(grams: number): string;
   formatTonnes(grams: number): string;
   formatKilograms(grams: number): string;
+  formatLiters(liters: number): string;
   formatDistance(kilometers: number): string;
   formatTime(date: DateInput): string;
   formatDate(date: DateInput): string;
@@ -20,6 +21,8 @@ export interface Formatters {
   formatAge(milliseconds: number): string;
   formatPackaging(packaging: Packaging[]): string;
   formatOrgId(orgId: string): string;
+  /** "3 slips · 1.2 t". The weight is left out while no slip has a quantity. */
+  formatLoad(slipCount: number, grams: number): string;
 }
 
 const MILLISECONDS_PER_MINUTE = 60_000;
@@ -43,6 +46,19 @@ export function createFormatters(locale: string, t: Translations): Formatters {
     return exactNumber.format(grams / GRAMS_PER_TONNE);
   }
 
+  function formatTonnes(grams: number): string {
+    return appendUnit(formatTonnesValue(grams), 't');
+  }
+
+  function formatLiters(liters: number): string {
+    return appendUnit(exactNumber.format(liters), 'L');
+  }
+
+  function formatLoad(slipCount: number, grams: number): string {
+    const slips = t.common.slipCount(slipCount);
+    return grams > 0 ? `${slips} · ${formatTonnes(grams)}` : slips;
+  }
+
   function formatDistance(kilometers: number): string {
     const meters = Math.round(kilometers * 100) * 10;
     if (meters < 1000) return appendUnit(exactNumber.format(meters), 'm');
@@ -63,7 +79,7 @@ export function createFormatters(locale: string, t: Translations): Formatters {
       type === 'AUTRE' && otherLabel
         ? `${count}\u00a0× ${otherLabel}`
         : t.slip.packagingCounts[type](count);
-    return volumeLiters ? `${text} (${appendUnit(exactNumber.format(volumeLiters), 'L')})` : text;
+    return volumeLiters ? `${text} (${formatLiters(volumeLiters)})` : text;
   }
 
   const dateOptions = { day: 'numeric', month: 'short', year: 'numeric' } as const;
@@ -73,7 +89,7 @@ export function createFormatters(locale: string, t: Translations): Formatters {
     decimalSeparator: exactNumber.format(0.5).charAt(1),
     formatNumber: (value) => exactNumber.format(value),
     formatTonnesValue,
-    formatTonnes: (grams) => appendUnit(formatTonnesValue(grams), 't'),
+    formatTonnes,
     formatKilograms: (grams) => appendUnit(exactNumber.format(grams / GRAMS_PER_KILOGRAM), 'kg'),
     formatDistance,
     formatTime: createDateFormatter(timeOptions),
@@ -81,6 +97,8 @@ export function createFormatters(locale: string, t: Translations): Formatters {
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatDateTime: createDateFormatter({ ...dateOptions, ...timeOptions }),
     formatAge,
+    formatLoad,
+    formatLiters,
     formatPackaging: (packaging) =>
       packaging.map(formatPackagingItem).join(', ') || t.slip.packagingMissing,
     // A SIRET is written in groups of 3, 3, 3 and 5 digits; a VAT number is left as it is.

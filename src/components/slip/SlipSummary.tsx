@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Slip } from '@/api/types';
-import { AppText } from '@/components/ui';
+import { AppText, SplitLine } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
-import { spacing } from '@/theme';
 
 interface SlipSummaryProps {
   slip: Slip;
@@ -17,7 +16,7 @@ export function SlipSummary({ slip, isIdShown = true }: SlipSummaryProps): React
 
   return (
     <View style={styles.summary}>
-      <View style={styles.line}>
+      <SplitLine>
         <AppText variant="heading">{slip.wasteCode}</AppText>
         {quantityGrams === null ? (
           <AppText variant="bodyStrong" color="brandForeground">
@@ -26,14 +25,14 @@ export function SlipSummary({ slip, isIdShown = true }: SlipSummaryProps): React
         ) : (
           <AppText variant="headline">{format.formatTonnes(quantityGrams)}</AppText>
         )}
-      </View>
+      </SplitLine>
       <AppText>{slip.wasteLabel}</AppText>
-      <View style={styles.line}>
+      <SplitLine>
         <AppText color="foregroundSubtle">{format.formatPackaging(slip.packaging)}</AppText>
         {quantityGrams !== null && (
           <AppText color="foregroundSubtle">{t.slip.quantityTypes[slip.quantityType]}</AppText>
         )}
-      </View>
+      </SplitLine>
       {isIdShown && <AppText color="foregroundSubtle">{slip.readableId}</AppText>}
     </View>
   );
@@ -41,11 +40,4 @@ export function SlipSummary({ slip, isIdShown = true }: SlipSummaryProps): React
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

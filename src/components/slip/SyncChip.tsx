@@ -4,7 +4,7 @@ import { StatusChip, type IconName } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { SyncState } from '@/domain/types';
 
-const ICONS: Record<SyncState, IconName> = {
+export const SYNC_ICONS: Record<SyncState, IconName> = {
   synced: 'checkmark-circle-outline',
   pending: 'time-outline',
   failed: 'alert-circle-outline',
@@ -17,6 +17,10 @@ interface SyncChipProps {
 export function SyncChip({ syncState }: SyncChipProps): ReactElement {
   const { t } = useI18n();
   return (
-    <StatusChip tone={syncState} icon={ICONS[syncState]} label={t.slip.syncStates[syncState]} />
+    <StatusChip
+      tone={syncState}
+      icon={SYNC_ICONS[syncState]}
+      label={t.slip.syncStates[syncState]}
+    />
   );
 }

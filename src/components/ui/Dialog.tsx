@@ -13,6 +13,7 @@ import { TrainingBanner } from './TrainingBanner';
 
 interface DialogProps {
   title: string;
+  subtitle?: string;
   onClose(): void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
@@ -20,7 +21,7 @@ interface DialogProps {
 }
 
 /** A bottom sheet, shown while it is mounted. The scrim ignores presses: a glove brushes it. */
-export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
+export function Dialog({ title, subtitle, onClose, footer, children }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
@@ -52,9 +53,16 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText color="foregroundSubtle" numberOfLines={1}>
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
             <IconButton icon="close" label={t.common.close} onPress={onClose} />
           </View>
           <ScrollView
@@ -86,7 +94,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1, paddingTop: 14, paddingBottom: spacing.sm },
+  titles: { flex: 1, paddingTop: 14, paddingBottom: spacing.sm },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },

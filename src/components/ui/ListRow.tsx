@@ -6,6 +6,7 @@ import { sizes, spacing, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { SplitLine } from './SplitLine';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -34,10 +35,10 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <SplitLine>
           <AppText variant="heading">{title}</AppText>
           {value !== undefined && <AppText color="foregroundSubtle">{value}</AppText>}
-        </View>
+        </SplitLine>
         {details !== undefined && <AppText color="foregroundSubtle">{details}</AppText>}
         {children}
       </View>
@@ -65,11 +66,4 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

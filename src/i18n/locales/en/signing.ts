@@ -1,0 +1,33 @@
+export const signing = {
+  title: 'Producer signature',
+  invitation: (load: string) => `You are signing ${load}`,
+  handover: (carrierName: string) => `You hand your waste over to ${carrierName}.`,
+  signerName: 'Your name',
+  signerPlaceholder: 'First and last name',
+  recentSigners: 'Recent signers',
+  seeSlips: 'See what you are signing',
+  slipsTitle: 'What you are signing',
+  moreSlips: (count: number) => `and ${count} more`,
+  destination: (name: string) => `To ${name}`,
+  codeOwner: 'Whose code',
+  producer: 'Producer',
+  ecoOrganisme: 'Eco-organisme',
+  enterCode: 'Signature code of',
+  repeatCode: 'Once more, the code of',
+  codeProgress: (count: number, length: number) => `${count} of ${length} digits entered`,
+  codeMismatch: 'The two codes differ. Start again.',
+  codeRepeatIncomplete: 'Enter the code a second time.',
+  offlineHint: 'Offline: type it twice. It is checked later.',
+  help: {
+    open: 'Where to find the code',
+    title: 'Your signature code',
+    message:
+      'It has 4 digits and belongs to your company. Find it on Trackdéchets, under “Mes établissements”, then “Signature”. It is not shown to the driver, and it is erased from this phone once checked.',
+  },
+  again: {
+    title: 'Enter the code again',
+    kept: 'The quantities and the pickup time are kept.',
+    gone: 'This pickup no longer needs a code',
+    goneHint: 'It was sent, signed again or discarded.',
+  },
+};

@@ -1,0 +1,20 @@
+export const site = {
+  title: 'Site details',
+  positionKnown: 'Position recorded',
+  positionUnknown: 'No position yet',
+  positionMeasured: 'New position, not saved yet',
+  positionHint: 'Stand at the entrance. The position sorts the route and guides your colleagues.',
+  coordinates: (latitude: string, longitude: string) => `${latitude}, ${longitude}`,
+  accuracy: (meters: number) => `Accurate to ${meters}\u00a0m`,
+  measure: 'Use my current position',
+  problems: {
+    denied: 'Paraphe is not allowed to use your location.',
+    noSignal: 'No GPS signal. Step outside and try again.',
+    inaccurate: 'The position is not precise enough. Step outside and try again.',
+  },
+  note: 'Access note',
+  notePlaceholder: 'Gate B, ring twice',
+  noteHint: 'Every driver of your company sees it.',
+  editPending: 'Saved on this phone. Colleagues get it once you are online.',
+  editFailed: 'The server refused the last change. Enter it again.',
+};
