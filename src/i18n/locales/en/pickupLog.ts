@@ -10,7 +10,6 @@ export const pickupLog = {
     REPLACED: 'Sent again',
     DISCARDED: 'Discarded',
   },
-  driver: 'Driver',
   account: 'Account',
   producerSigner: 'For the producer',
   receivedAt: 'Received',

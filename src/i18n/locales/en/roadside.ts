@@ -3,7 +3,6 @@ import { pluralize, selectPlural } from './plural';
 export const roadside = {
   title: 'Roadside check',
   slipPosition: (position: number, count: number) => `Slip ${position} of ${count}`,
-  previousSlip: 'Previous slip',
   nextSlip: 'Next slip',
   registrations: {
     registered: 'Pickup recorded on Trackdéchets',

@@ -11,7 +11,6 @@ export const settings = {
   company: 'Company',
   noVehicle: 'Not set',
   vehicleHint: 'These plates go on the slips that you sign, and select your load in On board.',
-  nothingPending: 'Everything has been sent',
   languages: { system: 'Auto', fr: 'Français', en: 'English' },
   themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   textSizes: { small: 'Small', medium: 'Medium', large: 'Large' },

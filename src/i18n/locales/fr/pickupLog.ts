@@ -12,7 +12,6 @@ export const pickupLog: Translations['pickupLog'] = {
     REPLACED: 'Renvoyé',
     DISCARDED: 'Abandonné',
   },
-  driver: 'Chauffeur',
   account: 'Compte',
   producerSigner: 'Pour le producteur',
   receivedAt: 'Reçu le',

@@ -4,7 +4,6 @@ import { pluralize, selectPlural } from './plural';
 export const roadside: Translations['roadside'] = {
   title: 'Contrôle routier',
   slipPosition: (position, count) => `Bordereau ${position} sur ${count}`,
-  previousSlip: 'Bordereau précédent',
   nextSlip: 'Bordereau suivant',
   registrations: {
     registered: 'Enlèvement inscrit sur Trackdéchets',

@@ -13,7 +13,6 @@ export const settings: Translations['settings'] = {
   noVehicle: 'Non renseigné',
   vehicleHint:
     'Ces plaques figurent sur les bordereaux que vous signez et déterminent votre chargement dans À\u00a0bord.',
-  nothingPending: 'Tout est transmis',
   languages: { system: 'Auto', fr: 'Français', en: 'English' },
   themes: { system: 'Auto', light: 'Clair', dark: 'Sombre' },
   textSizes: { small: 'Petite', medium: 'Moyenne', large: 'Grande' },

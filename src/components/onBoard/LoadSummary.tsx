@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SyncAlerts } from '@/components/sync/SyncAlerts';
+import { EmptyState, LoadFailure, SegmentedControl, SkeletonList } from '@/components/ui';
+import { useI18n } from '@/contexts/LanguageContext';
+import type { LoadScope } from '@/domain/routeView';
+import { useActions } from '@/hooks/useActions';
+import { useOnBoard } from '@/hooks/useOnBoard';
+import { useRouteStatus } from '@/hooks/useRouteStatus';
+import { spacing } from '@/theme';
+
+import { LoadTotals } from './LoadTotals';
+
+/** What precedes the facilities, or replaces them when there are none. */
+export function LoadSummary(): ReactElement {
+  const { t } = useI18n();
+  const { refreshRoute, setLoadScope } = useActions();
+  const { hasRoute, error } = useRouteStatus();
+  const { facilities, delivered, slipCount, plates, scope, otherVehicleSlipCount } = useOnBoard();
+
+  function renderContent(): ReactElement {
+    if (slipCount > 0 || delivered.length > 0) {
+      return <LoadTotals slips={facilities.flatMap(({ slips }) => slips)} />;
+    }
+    if (!hasRoute && error) {
+      return <LoadFailure title={t.onBoard.loadFailed} errorCode={error} onRetry={refreshRoute} />;
+    }
+    if (!hasRoute) return <SkeletonList />;
+    return (
+      <EmptyState
+        icon="cube-outline"
+        title={t.onBoard.emptyTitle}
+        message={
+          otherVehicleSlipCount > 0
+            ? t.onBoard.otherVehicles(otherVehicleSlipCount)
+            : t.onBoard.emptyMessage
+        }
+        action={{ label: t.onBoard.showStops, onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.summary}>
+      <SyncAlerts />
+      {plates.length > 0 && (
+        <SegmentedControl<LoadScope>
+          label={t.onBoard.scopeLabel}
+          options={[
+            { value: 'vehicle', label: t.onBoard.scopes.vehicle },
+            { value: 'company', label: t.onBoard.scopes.company },
+          ]}
+          value={scope}
+          onChange={setLoadScope}
+        />
+      )}
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, gap: spacing.md },
+});

@@ -1,0 +1,70 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { getLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, useColorScheme } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Logo } from '@/components/brand/Logo';
+import { createI18n, selectLanguage } from '@/i18n';
+import {
+  darkPalette,
+  lightPalette,
+  PRESSED_OPACITY,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+} from '@/theme';
+
+/** Reads no context or store, since any of them can be the cause of the crash. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const colors = useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  const { t } = createI18n(selectLanguage(getLocales().map((locale) => locale.languageCode)));
+
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <StatusBar style="auto" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Logo size={72} />
+        <Text role="heading" style={[styles.title, { color: colors.foreground }]}>
+          {t.shell.crash.title}
+        </Text>
+        <Text style={[styles.message, { color: colors.foregroundSubtle }]}>
+          {t.shell.crash.message}
+        </Text>
+      </ScrollView>
+      <Pressable
+        role="button"
+        onPress={retry}
+        style={({ pressed }) => [
+          styles.button,
+          { backgroundColor: colors.brandFill, opacity: pressed ? PRESSED_OPACITY : 1 },
+        ]}
+      >
+        <Text style={[textVariants.heading, { color: colors.onBrand }]}>{t.common.retry}</Text>
+      </Pressable>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  title: { ...textVariants.title, textAlign: 'center' },
+  message: { ...textVariants.body, textAlign: 'center' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.primaryButton,
+    minWidth: sizes.target,
+    margin: spacing.md,
+    borderRadius: radii.sm,
+  },
+});
