@@ -1,9 +1,11 @@
 """The application factory."""
 
 from flask import Flask, Response
+from flask_uploads import configure_uploads
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from paraphe import health
+from paraphe.alerts import views as alert_views
 from paraphe.auth import views as auth_views
 from paraphe.auth.authentication import init_authentication
 from paraphe.auth.commands import rotate_keys
@@ -15,10 +17,14 @@ from paraphe.live.sockets import init_sockets
 from paraphe.logs import init_request_logging
 from paraphe.mail import init_mail
 from paraphe.openapi import Application
+from paraphe.pickups import views as pickup_views
 from paraphe.route import views as route_views
 from paraphe.runtime import REDIS_TIMEOUT_SECONDS, Runtime
 from paraphe.schemas import Environment
 from paraphe.settings import Settings
+from paraphe.signatures import views as signature_views
+from paraphe.sites import views as site_views
+from paraphe.sites.uploads import site_uploads
 from paraphe.tasks import init_tasks
 from paraphe.trackdechets import PlatformConfig, close_platform_clients, init_platform_clients
 from paraphe.validation import MAX_REQUEST_BYTES, require_json_object
@@ -29,6 +35,10 @@ BLUEPRINTS = [
     company_views.blueprint,
     route_views.blueprint,
     document_views.blueprint,
+    signature_views.blueprint,
+    pickup_views.blueprint,
+    alert_views.blueprint,
+    site_views.blueprint,
 ]
 
 
@@ -43,6 +53,7 @@ def create_app(settings: Settings, runtime: Runtime) -> Application:
     migrate.init_app(app)
     init_platform_clients(app, build_platform_configs(settings))
     init_mail(app, settings)
+    configure_uploads(app, site_uploads)
     init_tasks(app, settings, runtime)
     init_sockets(app, runtime)
     init_error_handlers(app)

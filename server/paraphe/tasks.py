@@ -5,6 +5,7 @@ from typing import Any
 
 import structlog
 from celery import Celery, Task
+from celery.signals import setup_logging
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
@@ -16,6 +17,11 @@ TASK_TIME_LIMIT_SECONDS = 300
 BROKER_READ_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger(__name__)
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Celery replaces the logging configuration unless this signal has a receiver."""
 
 
 def build_beat_schedule(settings: Settings) -> dict[str, Any]:
@@ -50,6 +56,8 @@ def init_tasks(app: Flask, settings: Settings, runtime: Runtime) -> None:
         broker_transport_options={
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_READ_TIMEOUT_SECONDS,
+            # For publishers only: a worker keeps reconnecting.
+            "max_retries": 0,
         },
         task_ignore_result=True,
         task_publish_retry=False,

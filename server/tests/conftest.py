@@ -1,5 +1,6 @@
 """Fixtures for a server on a real database, talking to the simulator over HTTP."""
 
+from contextlib import ExitStack
 from dataclasses import replace
 
 import flask_migrate
@@ -80,6 +81,19 @@ def app(settings, runtime, simulator):
         empty_all_tables()
     yield app
     close_app(app)
+
+
+@pytest.fixture
+def create_other_app(app, settings, runtime):
+    """Build a second server process on the same database, with some settings changed."""
+    with ExitStack() as cleanup:
+
+        def create_app_with(**changes):
+            other_app = create_app(settings.model_copy(update=changes), runtime)
+            cleanup.callback(close_app, other_app)
+            return other_app
+
+        yield create_app_with
 
 
 @pytest.fixture

@@ -17,4 +17,4 @@ def notify_route_changed(environment: Environment, org_id: str) -> None:
     """Tell the company's phones to refresh, without waiting for Redis and without raising."""
     socketio: SocketIO = current_app.extensions["socketio"]
     room_name = get_room_name(environment, org_id)
-    get_runtime().run_in_background(lambda: socketio.server.emit(ROUTE_CHANGED_EVENT, to=room_name))
+    get_runtime().run_in_background(lambda: socketio.emit(ROUTE_CHANGED_EVENT, to=room_name))

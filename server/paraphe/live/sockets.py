@@ -6,10 +6,10 @@ from typing import NamedTuple
 
 import structlog
 from flask import Flask, current_app, request
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
-from flask_socketio import SocketIO, join_room
+from flask_socketio import SocketIO, disconnect, join_room
 from pydantic import Field, ValidationError
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import select
 
 from paraphe.auth.authentication import require_environment
@@ -107,13 +107,12 @@ def check_subscriptions() -> None:
         )
     )
     valid_copies = {Subscription(copy.session_id, copy.org_id): copy for copy in copies}
-    socketio: SocketIO = current_app.extensions["socketio"]
     for socket_id, subscription in subscriptions.items():
         if subscription in valid_copies:
             record_activity(valid_copies[subscription])
             db.session.commit()
         else:
-            socketio.server.disconnect(socket_id, ignore_queue=True)
+            disconnect(socket_id, namespace="/")
             get_subscriptions().pop(socket_id, None)
 
 
@@ -142,7 +141,7 @@ def init_sockets(app: Flask, runtime: Runtime) -> None:
                 "socket_keepalive": True,
             },
         )
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=runtime.async_mode,
         client_manager=client_manager,

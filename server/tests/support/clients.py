@@ -23,6 +23,10 @@ class SignedInClient(FlaskClient):
             self.session_id = session.id
             self.platform_token = decrypt_platform_token(session)
 
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}", "X-Env": self.environment.value}
+
     def use_tokens(self, access_token, refresh_token):
         self.access_token = access_token
         self.refresh_token = refresh_token
