@@ -1,0 +1,6 @@
+import { registerApp } from '@/registerApp';
+
+import { createFakePhone } from '../../fakes/phone';
+
+// Each scenario describes a phone, arranges its fakes, then starts the app on it.
+Object.assign(window, { createFakePhone, registerApp });
