@@ -223,7 +223,7 @@ class PlatformClient:
     def _mutate(self, token: str, operation: Operation) -> dict[str, Any]:
         reply = self._create_caller(token, Priority.SIGNATURE).execute(operation)
         if reply.errors:
-            raise convert_error(reply.errors[0])
+            raise convert_error(reply.errors[0], operation.variables.get("code"))
         return reply.get_data()
 
     def _load_carrier(

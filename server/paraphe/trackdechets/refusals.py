@@ -2,6 +2,8 @@
 
 import re
 
+from pydantic import SecretStr
+
 from paraphe.signatures.schemas import SignatureFailure
 from paraphe.trackdechets.errors import (
     PlatformError,
@@ -44,8 +46,8 @@ FAILURE_PATTERNS = (
 )
 
 
-def convert_error(error: GraphQLError) -> PlatformError:
-    """Return the exception that stands for `error`, an error of an operation on one slip."""
+def convert_error(error: GraphQLError, producer_code: SecretStr | None = None) -> PlatformError:
+    """Return the exception for `error`, from an operation on one slip that sent `producer_code`."""
     if error.code not in REFUSAL_CODES:
         return PlatformUnavailableError(f"The platform answered {error.code}")
     failure = find_failure(error.message)
@@ -57,8 +59,11 @@ def convert_error(error: GraphQLError) -> PlatformError:
         return PlatformRefusalError(failure)
     if error.code == "TOO_MANY_REQUESTS":
         return PlatformUnavailableError("The platform answered TOO_MANY_REQUESTS")
+    message = error.message
+    if producer_code is not None:
+        message = re.sub(rf"\b{re.escape(producer_code.get_secret_value())}\b", "****", message)
     return PlatformRefusalError(
-        SignatureFailure.PLATFORM_REFUSED, platform_message=error.message[:MAX_MESSAGE_LENGTH]
+        SignatureFailure.PLATFORM_REFUSED, platform_message=message[:MAX_MESSAGE_LENGTH]
     )
 
 
