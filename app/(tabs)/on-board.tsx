@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LoadList } from '@/components/onBoard/LoadList';
+import { useInspectedSlips } from '@/components/roadside/useInspectedSlips';
 import { SyncBar } from '@/components/sync/SyncBar';
 import { ActionButton, IconButton, Screen } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
-import { useOnBoard } from '@/hooks/useOnBoard';
+import { useVehicle } from '@/hooks/useVehicle';
 
 export default function OnBoardScreen(): ReactElement {
   const { t } = useI18n();
-  const { slipCount, refusedLoads, plates } = useOnBoard('vehicle');
-  const hasLoad = slipCount + refusedLoads.length > 0;
+  const plates = useVehicle();
+  const hasLoad = useInspectedSlips().length > 0;
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/brand/Logo';
-import { AppText, StatusChip, WrappingRow } from '@/components/ui';
+import { AppText, ChipRow, StatusChip } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { spacing } from '@/theme';
 
@@ -33,7 +33,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
             <AppText variant="lead" color="foregroundSubtle">
               {texts.subtitle}
             </AppText>
-            <WrappingRow>
+            <ChipRow>
               <StatusChip
                 tone="brand"
                 icon="cloud-offline-outline"
@@ -41,7 +41,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
               />
               <StatusChip tone="brand" icon="layers-outline" label={texts.features.grouped} />
               <StatusChip tone="brand" icon="qr-code-outline" label={texts.features.roadside} />
-            </WrappingRow>
+            </ChipRow>
           </>
         )}
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SlipRow } from '@/components/slip/SlipRow';
 import { SyncChip } from '@/components/slip/SyncChip';
-import { ActionButton, StatusChip, WrappingRow } from '@/components/ui';
+import { ActionButton, ChipRow, StatusChip } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Facility, RouteSlip } from '@/domain/types';
@@ -62,12 +62,12 @@ export const FacilitySlip = memo(function FacilitySlip({
       ]}
     >
       <SlipRow slip={slip} onPress={() => router.push(`/slip/${slip.id}`)}>
-        <WrappingRow>
+        <ChipRow>
           <SyncChip syncState={slip.syncState} />
           {slip.plates.length > 0 && (
             <StatusChip tone="neutral" icon="bus-outline" label={slip.plates.join(' · ')} />
           )}
-        </WrappingRow>
+        </ChipRow>
       </SlipRow>
     </View>
   );

@@ -6,12 +6,11 @@ import {
   AppText,
   Notice,
   RowGroup,
+  SplitLine,
   StatusChip,
-  WrappingRow,
   type StatusChipProps,
 } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
-import { isFailed } from '@/domain/batchSummary';
 import type { BatchStatus, BatchSummary } from '@/domain/types';
 import { useNow } from '@/hooks/useNow';
 import { getFailureText } from '@/i18n/errorMessages';
@@ -54,10 +53,10 @@ export function BatchCard({ batch, isFixShown }: BatchCardProps): ReactElement {
     <>
       <RowGroup>
         <View style={styles.section}>
-          <WrappingRow isJustified>
+          <SplitLine>
             <StatusChip {...STATUS_STYLES[batch.status]} label={t.pending.statuses[batch.status]} />
             <AppText variant="heading">{format.formatTonnes(batch.totalGrams)}</AppText>
-          </WrappingRow>
+          </SplitLine>
           <View>
             <AppText role="heading" variant="title">
               {batch.pointName}
@@ -68,7 +67,7 @@ export function BatchCard({ batch, isFixShown }: BatchCardProps): ReactElement {
           </View>
           {failureText && (
             <Notice
-              tone={isFailed(batch) ? 'failed' : 'pending'}
+              tone={STATUS_STYLES[batch.status].tone}
               title={failureText.title}
               message={failureText.action}
             />

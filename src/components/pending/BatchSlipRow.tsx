@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, StatusChip, WrappingRow, type StatusChipProps } from '@/components/ui';
+import { AppText, SplitLine, StatusChip, type StatusChipProps } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { BatchFailure, BatchSlipSummary } from '@/domain/types';
 import { getFailureText } from '@/i18n/errorMessages';
@@ -30,14 +30,14 @@ export function BatchSlipRow({ summary, batchFailure }: BatchSlipRowProps): Reac
   return (
     <View accessible style={styles.row}>
       <View>
-        <WrappingRow isJustified>
+        <SplitLine>
           <AppText variant="bodyStrong">
             {slip.quantityGrams === null
               ? slip.wasteCode
               : `${slip.wasteCode} · ${format.formatTonnes(slip.quantityGrams)}`}
           </AppText>
           <StatusChip {...STATE_STYLES[state]} label={t.pending.slipStates[state]} />
-        </WrappingRow>
+        </SplitLine>
         <AppText color="foregroundSubtle">{slip.readableId}</AppText>
       </View>
       {failureText && (

@@ -8,9 +8,9 @@ import {
   DetailRow,
   Divider,
   Icon,
+  SplitLine,
   StatusChip,
   Touchable,
-  WrappingRow,
   type StatusChipProps,
 } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
@@ -46,10 +46,10 @@ export const PickupCard = memo(function PickupCard({ pickup }: PickupCardProps):
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
-        <WrappingRow isJustified>
+        <SplitLine>
           <AppText color="foregroundSubtle">{format.formatDateTime(pickup.signedAt)}</AppText>
           <StatusChip {...STATUS_STYLES[status]} label={texts.statuses[status]} />
-        </WrappingRow>
+        </SplitLine>
         <View style={styles.titleLine}>
           <View style={styles.texts}>
             <AppText variant="heading">{pickup.pointName}</AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PickupSlip } from '@/api/types';
-import { AppText, StatusChip, WrappingRow } from '@/components/ui';
+import { AppText, SplitLine, StatusChip } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { isDeepEqual } from '@/domain/collections';
 
@@ -22,12 +22,12 @@ export function PickupSlipRow({ slip }: PickupSlipRowProps): ReactElement {
 
   return (
     <View accessible style={styles.row}>
-      <WrappingRow isJustified>
+      <SplitLine>
         <AppText variant="bodyStrong">{slip.readableId}</AppText>
         {quantityGrams !== null && (
           <AppText variant="bodyStrong">{format.formatTonnes(quantityGrams)}</AppText>
         )}
-      </WrappingRow>
+      </SplitLine>
       <AppText color="foregroundSubtle">
         {[
           slip.wasteCode,

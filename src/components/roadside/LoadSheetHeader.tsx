@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadTotals } from '@/components/onBoard/LoadTotals';
-import { AppText, DetailRow, Notice, WrappingRow } from '@/components/ui';
+import { AppText, ChipRow, DetailRow, Notice } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { RouteSlip } from '@/domain/types';
@@ -42,7 +42,7 @@ export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement |
           ]}
         />
       ) : (
-        <WrappingRow>
+        <ChipRow>
           {plates.map((plate, index) => (
             <View key={index} style={[styles.plate, { borderColor: colors.foreground }]}>
               <View style={[styles.plateBand, { backgroundColor: colors.brandFill }]} />
@@ -51,7 +51,7 @@ export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement |
               </AppText>
             </View>
           ))}
-        </WrappingRow>
+        </ChipRow>
       )}
       <View>
         <AppText role="heading" variant="title">

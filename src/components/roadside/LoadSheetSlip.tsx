@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { HazardLabel } from '@/components/slip/HazardLabel';
 import { SlipSummary } from '@/components/slip/SlipSummary';
+import { listHistoryEvents } from '@/components/slipDetail/historyEvents';
 import { ActionButton, AppText, Card, DetailRow, SectionLabel } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { RouteSlip } from '@/domain/types';
@@ -29,10 +30,6 @@ export const LoadSheetSlip = memo(function LoadSheetSlip({
     return address ? `${name}\n${address}` : name;
   }
 
-  function describeSignature(name: string | null, signedAt: string | null): string | null {
-    return signedAt && [name, format.formatDateTime(signedAt)].filter(Boolean).join(' · ');
-  }
-
   return (
     <Card>
       <View>
@@ -45,14 +42,17 @@ export const LoadSheetSlip = memo(function LoadSheetSlip({
       <View>
         <DetailRow label={sections.origin} value={describeParty(slip.origin)} />
         <DetailRow label={sections.destination} value={describeParty(slip.destination)} />
-        <DetailRow
-          label={events.EMISSION}
-          value={describeSignature(slip.emittedBy, slip.emittedAt)}
-        />
-        <DetailRow
-          label={events.TRANSPORT}
-          value={describeSignature(slip.takenOverBy, slip.takenOverAt)}
-        />
+        {listHistoryEvents(slip).map(
+          ({ kind, author, occurredAt }, index) =>
+            author &&
+            occurredAt && (
+              <DetailRow
+                key={index}
+                label={events[kind]}
+                value={`${author} · ${format.formatDateTime(occurredAt)}`}
+              />
+            ),
+        )}
       </View>
       <ActionButton
         variant="tonal"

@@ -6,12 +6,13 @@ import type { RouteSlip } from '@/domain/types';
 import { useBatch } from '@/hooks/useBatch';
 import type { Tone } from '@/theme';
 
-type Registration = 'registered' | 'unsent' | 'refused' | 'unsigned';
+type Registration = 'registered' | 'unsent' | 'refused' | 'betweenLegs' | 'unsigned';
 
 const STYLES: Record<Registration, { tone: Tone; icon: IconName }> = {
   registered: { tone: 'synced', icon: 'checkmark-circle' },
   unsent: { tone: 'pending', icon: 'time' },
   refused: { tone: 'failed', icon: 'close-circle' },
+  betweenLegs: { tone: 'neutral', icon: 'swap-horizontal' },
   unsigned: { tone: 'neutral', icon: 'ellipse-outline' },
 };
 
@@ -25,7 +26,10 @@ export function RegistrationNotice({ slip }: RegistrationNoticeProps): ReactElem
   const batch = useBatch(slip.batchId ?? '');
 
   function getRegistration(): Registration {
-    if (slip.syncState === 'synced') return slip.stage === 'ON_BOARD' ? 'registered' : 'unsigned';
+    if (slip.syncState === 'synced') {
+      if (slip.stage === 'ON_BOARD') return 'registered';
+      return slip.origin.kind === 'PREVIOUS_CARRIER' ? 'betweenLegs' : 'unsigned';
+    }
     const batchSlip = batch?.slips.find((summary) => summary.slip.id === slip.id);
     return batchSlip?.state === 'pending' ? 'unsent' : 'refused';
   }

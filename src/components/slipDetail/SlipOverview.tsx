@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { HazardLabel } from '@/components/slip/HazardLabel';
 import { SlipSummary } from '@/components/slip/SlipSummary';
 import { SyncChip } from '@/components/slip/SyncChip';
-import { AppText, Card, Notice, StatusChip, WrappingRow, type IconName } from '@/components/ui';
+import { AppText, Card, ChipRow, Notice, StatusChip, type IconName } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { getBlockers } from '@/domain/selection';
 import type { RouteSlip } from '@/domain/types';
@@ -31,14 +31,14 @@ export function SlipOverview({ slip }: SlipOverviewProps): ReactElement {
       <AppText selectable variant="title">
         {slip.readableId}
       </AppText>
-      <WrappingRow>
+      <ChipRow>
         <StatusChip
           tone="brand"
           icon={PLACEMENT_ICONS[placement]}
           label={t.slipDetail.placements[placement]}
         />
         {hasSyncState && <SyncChip syncState={syncState} />}
-      </WrappingRow>
+      </ChipRow>
       {syncState === 'pending' && (
         <Notice
           tone="pending"

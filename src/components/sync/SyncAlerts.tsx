@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
-import { isFailed } from '@/domain/batchSummary';
 import { useActions } from '@/hooks/useActions';
 import { usePendingActions } from '@/hooks/usePendingActions';
 import { useStorageProblems } from '@/hooks/useStorageProblems';
@@ -15,7 +14,9 @@ import { BatchAlert } from './BatchAlert';
 export function SyncAlerts(): ReactElement | null {
   const { t } = useI18n();
   const { dismissStorageProblems } = useActions();
-  const failedBatches = usePendingActions().filter(isFailed);
+  const failedBatches = usePendingActions().filter(
+    ({ status }) => status !== 'waiting' && status !== 'sending',
+  );
   const storageProblems = useStorageProblems();
   const { isOnline, refreshedAt, refreshError } = useSyncStatus();
   // Offline has its badge, and a failed first load has its own screen.

@@ -33,4 +33,3 @@ export { TextField } from './TextField';
 export { Totals } from './Totals';
 export { Touchable } from './Touchable';
 export { TrainingBanner } from './TrainingBanner';
-export { WrappingRow } from './WrappingRow';

@@ -8,6 +8,7 @@ export const roadside = {
     registered: 'Pickup recorded on Trackdéchets',
     unsent: 'Signed on this phone, not yet on Trackdéchets',
     refused: 'Signature refused, not on Trackdéchets',
+    betweenLegs: 'Previous leg recorded, next leg not signed yet',
     unsigned: 'Pickup not signed yet',
   },
   codeKindLabel: 'QR code shown',

@@ -9,6 +9,7 @@ export const roadside: Translations['roadside'] = {
     registered: 'Enlèvement inscrit sur Trackdéchets',
     unsent: 'Signé sur ce téléphone, pas encore sur Trackdéchets',
     refused: 'Signature refusée, absente de Trackdéchets',
+    betweenLegs: 'Segment précédent inscrit, le suivant reste à signer',
     unsigned: 'Enlèvement pas encore signé',
   },
   codeKindLabel: 'QR code affiché',
