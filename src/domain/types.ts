@@ -146,13 +146,7 @@ export interface QueuedBatch {
 export type BatchSlipState = 'pending' | 'signed' | 'refused' | 'conflict' | 'closed';
 
 export type SlipField =
-  | 'producer'
-  | 'origin'
-  | 'destination'
-  | 'waste'
-  | 'adrMention'
-  | 'quantity'
-  | 'packaging';
+  'producer' | 'origin' | 'destination' | 'waste' | 'adrMention' | 'quantity' | 'packaging';
 
 export interface BatchSlipSummary {
   /** With the batch's corrections and signers. */
@@ -160,18 +154,12 @@ export interface BatchSlipSummary {
   state: Exclude<BatchSlipState, 'closed'>;
   failure: BatchFailure | null;
   platformMessage: string | null;
-  /** For SLIP_CHANGED: what the signers saw, what the register holds, and the fields that differ. */
+  /** For SLIP_CHANGED: what was signed, what the register holds, and the fields that differ. */
   change: { before: Slip; after: Slip; fields: SlipField[] } | null;
 }
 
 export type BatchStatus =
-  | 'waiting'
-  | 'sending'
-  | 'exhausted'
-  | 'codeRefused'
-  | 'refused'
-  | 'conflict'
-  | 'sent';
+  'waiting' | 'sending' | 'exhausted' | 'codeRefused' | 'refused' | 'conflict' | 'sent';
 
 /** A batch as the screens show it. */
 export interface BatchSummary {

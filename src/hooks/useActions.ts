@@ -1,0 +1,7 @@
+import type { Actions } from '@/services/actions/createActions';
+
+import { useRuntime } from './useRuntime';
+
+export function useActions(): Actions {
+  return useRuntime().actions;
+}

@@ -1,0 +1,7 @@
+import type { DeviceServices } from '@/services/device/types';
+
+import { useRuntime } from './useRuntime';
+
+export function useServices(): DeviceServices {
+  return useRuntime().services;
+}
