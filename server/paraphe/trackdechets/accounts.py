@@ -55,6 +55,10 @@ class CompanyProfile(Payload):
     transporter_receipt: TransporterReceipt | None = None
     received_signature_automations: tuple[SignatureAutomation, ...] = ()
 
+    @property
+    def can_sign(self) -> bool:
+        return "BSD_CAN_SIGN_TRANSPORT" in self.user_permissions
+
 
 class CompanyEdge(Payload):
     node: CompanyProfile
@@ -124,7 +128,7 @@ def map_company(profile: CompanyProfile, *, is_carrier: bool) -> Company:
         is_foreign=not profile.siret,
         is_dormant=profile.is_dormant_since is not None,
         role=role,
-        can_sign="BSD_CAN_SIGN_TRANSPORT" in profile.user_permissions,
+        can_sign=profile.can_sign,
         is_manager=role in (Role.ADMIN, Role.MEMBER),
     )
 

@@ -174,6 +174,9 @@ class PlatformClient:
             raise PlatformRefusalError(state.terminal_failure or SignatureFailure.SLIP_MOVED_ON)
         if failure := state.find_conflict(slip.leg_index) or find_refusal(slip, pickup):
             raise PlatformRefusalError(failure)
+        if not state.carrier.profile.can_sign:
+            # The platform checks the role only at transport, after it has recorded the emission.
+            raise PlatformRefusalError(SignatureFailure.SIGNATURE_NOT_ALLOWED)
         leg = state.legs[slip.leg_index]
         if contact_update := build_contact_update(leg, state.carrier.profile):
             self._mutate(token, contact_update)

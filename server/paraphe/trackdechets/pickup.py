@@ -25,6 +25,9 @@ from paraphe.trackdechets.operations import UPDATE_TRANSPORTER_MUTATION, build_p
 from paraphe.trackdechets.payloads import PackagingInfo
 from paraphe.trackdechets.requirements import list_contact_gaps
 
+MAX_PLATE_COUNT = 2
+PLATE_LENGTHS = range(4, 13)
+
 
 @dataclass(frozen=True)
 class Pickup:
@@ -52,12 +55,15 @@ def find_refusal(slip: Slip, pickup: Pickup) -> SignatureFailure | None:
     packaging = pickup.packaging or slip.packaging
     is_corrected = quantity_grams != slip.quantity_grams or packaging != slip.packaging
     is_by_road = slip.transport_mode is TransportMode.ROAD
+    plates = pickup.plates or slip.plates
     conditions = {
         SignatureFailure.FIELD_LOCKED: is_corrected and not slip.is_load_editable,
         SignatureFailure.PACKAGING_MISSING: not packaging,
         SignatureFailure.QUANTITY_INVALID: not quantity_grams
         or (is_by_road and quantity_grams > MAX_QUANTITY_TONNES * GRAMS_PER_TONNE),
-        SignatureFailure.PLATE_MISSING: is_by_road and not (pickup.plates or slip.plates),
+        SignatureFailure.PLATE_MISSING: is_by_road and not plates,
+        SignatureFailure.PLATE_INVALID: len(plates) > MAX_PLATE_COUNT
+        or any(len(plate) not in PLATE_LENGTHS for plate in plates),
         SignatureFailure.PRODUCER_CODE_REQUIRED: slip.code_holder is not None
         and not (pickup.producer_code and pickup.producer_signer_name),
     }

@@ -178,6 +178,8 @@ def test_failed_contact_update_signs_nothing(sign, simulator, register, carrier)
     [
         ({}, NO_CODE, "PRODUCER_CODE_REQUIRED"),
         ({}, {"plates": []}, "PLATE_MISSING"),
+        ({"plate": "AB1"}, {"plates": []}, "PLATE_INVALID"),
+        ({"plate": "AB-1,AB-2,AB-3"}, {"plates": []}, "PLATE_INVALID"),
         ({"packagings": []}, {}, "PACKAGING_MISSING"),
         ({"quantity": None}, {}, "QUANTITY_INVALID"),
         ({"quantity": 41, "mode": None}, {}, "QUANTITY_INVALID"),
@@ -200,6 +202,19 @@ def test_missing_receipt_is_refused_before_the_producer_signs(sign, register, ca
     register.update_company(carrier, transporter_receipt=None)
 
     assert catch_refusal(sign, record).failure == "RECEIPT_MISSING"
+    assert register.get_slip(record.id).status == "SEALED"
+
+
+def test_reader_is_refused_before_the_producer_signs(
+    platform, issue_token, build_pickup, register, carrier
+):
+    record = builders.add_slip(register, carrier)
+    token = issue_token(carrier, "READER")
+    state = platform.read_slips(token, carrier.org_id, [record.id])[record.id]
+
+    refusal = catch_refusal(platform.sign_pickup, token, state, build_pickup())
+
+    assert refusal.failure == "SIGNATURE_NOT_ALLOWED"
     assert register.get_slip(record.id).status == "SEALED"
 
 
