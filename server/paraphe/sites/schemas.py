@@ -3,12 +3,15 @@
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from flask_openapi import FileStorage
+from pydantic import BaseModel, Field
 
 from paraphe.schemas import ApiModel, OrgId, Position, Timestamp
 
 MAX_ADDRESS_LENGTH = 1000
 MAX_NOTE_LENGTH = 500
+MAX_IMPORT_BYTES = 5 * 1024 * 1024
+MAX_IMPORT_ROW_COUNT = 20_000
 
 
 class SiteEdit(ApiModel):
@@ -21,6 +24,14 @@ class SiteEdit(ApiModel):
         max_length=MAX_NOTE_LENGTH, description="Null keeps the stored note; empty deletes it."
     )
     edited_at: Timestamp
+
+
+class SiteImportForm(BaseModel):
+    file: FileStorage
+
+
+class SiteImportPath(ApiModel):
+    id: UUID
 
 
 class ImportErrorCode(StrEnum):
@@ -37,6 +48,7 @@ class ImportErrorCode(StrEnum):
     ADDRESS_MISSING = "ADDRESS_MISSING"
     COORDINATE_INVALID = "COORDINATE_INVALID"
     COORDINATE_MISSING = "COORDINATE_MISSING"
+    COORDINATES_SWAPPED = "COORDINATES_SWAPPED"
     TEXT_TOO_LONG = "TEXT_TOO_LONG"
     SITE_DUPLICATED = "SITE_DUPLICATED"
 
