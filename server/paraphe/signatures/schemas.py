@@ -1,17 +1,20 @@
 """A signature batch and its per-slip results."""
 
+import re
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, SecretStr, StringConstraints
+from pydantic import Field, SecretStr, StringConstraints, ValidationInfo, field_validator
 
 from paraphe.schemas import ApiModel, OrgId, PointId, Position, SlipId, Timestamp
 from paraphe.slips import Packaging, QuantityType, Slip
 
 MAX_BATCH_SLIP_COUNT = 20
 MAX_QUANTITY_TONNES = 40
+MAX_PACKAGING_COUNT = 1_000_000
+PRODUCER_CODE_PATTERN = re.compile(r"[1-9][0-9]{3}")
 
 # The platform's HTML filter alters "<" and ">", so a signature with them could not be recognized.
 SignerName = Annotated[
@@ -47,6 +50,13 @@ class SlipDetails(ApiModel):
         min_length=1, max_length=50, description="Corrected packaging; null when unchanged."
     )
 
+    @field_validator("packaging")
+    @classmethod
+    def check_packaging(cls, packaging: list[Packaging] | None) -> list[Packaging] | None:
+        if not all(1 <= item.count <= MAX_PACKAGING_COUNT for item in packaging or []):
+            raise ValueError(f"each count must be from 1 to {MAX_PACKAGING_COUNT}")
+        return packaging
+
 
 class SignatureBatch(ApiModel):
     id: UUID
@@ -66,11 +76,57 @@ class SignatureBatch(ApiModel):
     signed_at: Timestamp
     position: MeasuredPosition | None = None
 
+    # These are field validators, not model validators, so that each error names its field.
+    # `info.data` holds the valid fields declared above the one being validated.
+
+    @field_validator("replaces_batch_id")
+    @classmethod
+    def check_replaced_id(cls, replaced_id: UUID | None, info: ValidationInfo) -> UUID | None:
+        if replaced_id is not None and replaced_id == info.data.get("id"):
+            raise ValueError("must differ from id")
+        return replaced_id
+
+    @field_validator("slip_ids")
+    @classmethod
+    def check_slip_ids(cls, slip_ids: list[str]) -> list[str]:
+        if len(set(slip_ids)) < len(slip_ids):
+            raise ValueError("must not repeat an id")
+        return slip_ids
+
+    @field_validator("quantities")
+    @classmethod
+    def check_quantities(
+        cls, quantities: dict[str, Decimal], info: ValidationInfo
+    ) -> dict[str, Decimal]:
+        if "slip_ids" in info.data and not quantities.keys() <= set(info.data["slip_ids"]):
+            raise ValueError("each key must be in slipIds")
+        return quantities
+
+    @field_validator("slip_details")
+    @classmethod
+    def check_slip_details(
+        cls, slip_details: dict[str, SlipDetails], info: ValidationInfo
+    ) -> dict[str, SlipDetails]:
+        if "slip_ids" in info.data and slip_details.keys() != set(info.data["slip_ids"]):
+            raise ValueError("the keys must be exactly those of slipIds")
+        return slip_details
+
 
 class SignatureBatchRequest(SignatureBatch):
     producer_code: SecretStr | None = Field(
         default=None, description="1000 to 9999. Null when no emission remains to be signed."
     )
+
+    @field_validator("producer_code")
+    @classmethod
+    def check_producer_code(cls, code: SecretStr | None, info: ValidationInfo) -> SecretStr | None:
+        if code is None:
+            return None
+        if not PRODUCER_CODE_PATTERN.fullmatch(code.get_secret_value()):
+            raise ValueError("must be 4 digits, from 1000 to 9999")
+        if "producer_signer_name" in info.data and info.data["producer_signer_name"] is None:
+            raise ValueError("requires producerSignerName")
+        return code
 
 
 class SlipOutcome(StrEnum):
