@@ -43,7 +43,7 @@ def build_route(membership: Membership) -> Route:
 
 
 def list_points(membership: Membership, slips: list[Slip]) -> list[CollectionPoint]:
-    """Return the points of `slips`. The first, hence newest, slip of a point gives its origin."""
+    """Return the points of `slips`. The first slip of a point gives its origin."""
     origins: dict[str, Origin] = {}
     for slip in slips:
         origins.setdefault(slip.point_id, slip.origin)

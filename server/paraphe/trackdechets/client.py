@@ -111,16 +111,20 @@ class PlatformClient:
         return accounts.fetch_account(self._create_caller(token, priority))
 
     def list_slips(self, token: str, org_id: str, priority: Priority = Priority.ROUTE) -> Listing:
-        """Return every slip that carrier `org_id` must collect or has on board, newest first."""
+        """Return every slip that carrier `org_id` must collect or has on board."""
         caller = self._create_caller(token, priority)
-        account_reply, page_reply = caller.execute_all(
-            [accounts.FIRST_ACCOUNT_PAGE, listing.build_page_operation(org_id, cursor=None)]
-        )
+        filters = (operations.FIRST_SHIPMENT_FILTER, operations.AFTER_STORAGE_FILTER)
+        first_pages = [listing.build_page_operation(org_id, item) for item in filters]
+        account_reply, *replies = caller.execute_all([accounts.FIRST_ACCOUNT_PAGE, *first_pages])
         profile = accounts.read_profile(caller, account_reply, org_id)
-        forms = listing.read_all_pages(caller, org_id, page_reply)
+        forms = [
+            form
+            for form_filter, reply in zip(filters, replies, strict=True)
+            for form in listing.read_all_pages(caller, org_id, form_filter, reply)
+        ]
         carrier = self._load_carrier(caller, profile, forms)
         slips = [slip for form in forms if (slip := map_slip(form, carrier))]
-        is_carrier = bool(forms) or "TRANSPORTER" in profile.company_types
+        is_carrier = bool(slips) or "TRANSPORTER" in profile.company_types
         return Listing(accounts.map_company(profile, is_carrier=is_carrier), slips)
 
     def count_other_families(

@@ -7,7 +7,7 @@ So each page starts a few forms early, and counts only if it starts with a form 
 
 from paraphe.trackdechets.errors import PlatformUnavailableError
 from paraphe.trackdechets.graphql import GraphQLCaller, Operation, Reply, parse_payload
-from paraphe.trackdechets.operations import OPEN_SLIPS_QUERY, PAGE_SIZE
+from paraphe.trackdechets.operations import PAGE_SIZE, build_page_query
 from paraphe.trackdechets.payloads import Form, Payload
 
 OVERLAP_COUNT = 5
@@ -19,18 +19,20 @@ class FormPage(Payload):
     forms: list[Form]
 
 
-def build_page_operation(org_id: str, cursor: str | None) -> Operation:
-    return Operation(OPEN_SLIPS_QUERY, {"orgId": org_id, "cursor": cursor})
+def build_page_operation(org_id: str, form_filter: str, cursor: str | None = None) -> Operation:
+    return Operation(build_page_query(form_filter), {"orgId": org_id, "cursor": cursor})
 
 
-def read_all_pages(caller: GraphQLCaller, org_id: str, first_reply: Reply) -> list[Form]:
-    """Return every open form of carrier `org_id`, given the reply for the first page."""
+def read_all_pages(
+    caller: GraphQLCaller, org_id: str, form_filter: str, first_reply: Reply
+) -> list[Form]:
+    """Return every form of `org_id` that matches `form_filter`, given the first page's reply."""
     forms = parse_page(first_reply)
     is_complete = len(forms) < PAGE_SIZE
     rewind_count = 0
     while not is_complete:
         cursor = forms[-OVERLAP_COUNT - 1].id if len(forms) > OVERLAP_COUNT else None
-        page = parse_page(caller.execute(build_page_operation(org_id, cursor)))
+        page = parse_page(caller.execute(build_page_operation(org_id, form_filter, cursor)))
         start_index = 0 if cursor is None else find_start_index(forms, page)
         if start_index is not None:
             forms[start_index:] = page

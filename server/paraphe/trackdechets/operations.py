@@ -4,10 +4,11 @@ from paraphe.trackdechets.graphql import Lookup
 
 PAGE_SIZE = 100
 
-OPEN_SLIP_FILTER = """
-  roles: [TRANSPORTER]
-  status: [SEALED, SIGNED_BY_PRODUCER, SENT, RESEALED, SIGNED_BY_TEMP_STORER, RESENT]
-"""
+FIRST_SHIPMENT_FILTER = "status: [SEALED, SIGNED_BY_PRODUCER, SENT], roles: [TRANSPORTER]"
+# The platform does not give the TRANSPORTER role to a carrier that has only the leg after temporary
+# storage. Without a role filter, that carrier still finds the slips on which it has another role,
+# such as the storage site or the final destination.
+AFTER_STORAGE_FILTER = "status: [RESEALED, SIGNED_BY_TEMP_STORER, RESENT]"
 
 FORM_FRAGMENTS = """
 fragment CompanyFields on FormCompany { orgId name address contact phone mail }
@@ -63,15 +64,7 @@ query Account($after: ID) {
 }
 """
 
-OPEN_SLIPS_QUERY = f"""
-query OpenSlips($orgId: String!, $cursor: ID) {{
-  forms(siret: $orgId, first: {PAGE_SIZE}, cursorAfter: $cursor {OPEN_SLIP_FILTER}) {{
-    ...FormFields
-  }}
-}}
-{FORM_FRAGMENTS}
-"""
-
+# Given `isDraft`, `bspaohs` ignores the status filter. Its drafts have a status of their own.
 FAMILY_COUNTS_QUERY = """
 query FamilyCounts($company: CompanyWhere!) {
   ASBESTOS: bsdas(first: 1, where: {
@@ -91,7 +84,7 @@ query FamilyCounts($company: CompanyWhere!) {
     status: { _in: [INITIAL, SIGNED_BY_PRODUCER, SENT] }
   }) { totalCount }
   ANATOMICAL: bspaohs(first: 1, where: {
-    isDraft: false, transporter: { company: $company }
+    transporter: { company: $company }
     status: { _in: [INITIAL, SIGNED_BY_PRODUCER, SENT] }
   }) { totalCount }
 }
@@ -99,7 +92,13 @@ query FamilyCounts($company: CompanyWhere!) {
 
 FORM_LOOKUP = Lookup("ID!", "form(id: $key) { ...FormFields }", FORM_FRAGMENTS)
 PDF_LINK_LOOKUP = Lookup("ID!", "formPdf(id: $key) { downloadLink }")
-CARRIED_SLIP_LOOKUP = Lookup("String!", f"forms(siret: $key, first: 1 {OPEN_SLIP_FILTER}) {{ id }}")
+CARRIED_SLIP_LOOKUP = Lookup(
+    "String!",
+    """forms(
+      siret: $key, first: 1, roles: [TRANSPORTER]
+      status: [SEALED, SIGNED_BY_PRODUCER, SENT, RESEALED, SIGNED_BY_TEMP_STORER, RESENT]
+    ) { id }""",
+)
 COMPANY_TYPES_LOOKUP = Lookup("String!", "companyInfos(siret: $key) { companyTypes }")
 
 UPDATE_FORM_MUTATION = """
@@ -117,6 +116,15 @@ mutation CreateInspectionLink($input: CreatePdfAccessTokenInput!) {
   url: createPdfAccessToken(input: $input)
 }
 """
+
+
+def build_page_query(form_filter: str) -> str:
+    """Return the query for one page of a company's forms that match `form_filter`."""
+    field = f"forms(siret: $orgId, first: {PAGE_SIZE}, cursorAfter: $cursor, {form_filter})"
+    return (
+        f"query OpenSlips($orgId: String!, $cursor: ID) {{ {field} {{ ...FormFields }} }}"
+        f"{FORM_FRAGMENTS}"
+    )
 
 
 def build_pickup_mutation(*, has_update: bool, has_emission: bool) -> str:

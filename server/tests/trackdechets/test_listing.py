@@ -66,7 +66,8 @@ def test_listing_another_company_is_forbidden(platform, register, token):
 def test_other_families_are_counted_in_one_request(platform, simulator, register, token, carrier):
     for family, status in [("bsdas", "INITIAL"), ("bsdas", "SENT"), ("bsffs", "SIGNED_BY_EMITTER")]:
         builders.add_other_family_slip(register, carrier, family, status)
-    builders.add_other_family_slip(register, carrier, "bsvhus", "PROCESSED")
+    for family in ("bsvhus", "bspaohs"):
+        builders.add_other_family_slip(register, carrier, family, "PROCESSED")
     builders.add_other_family_slip(register, carrier, "bsdasris", is_draft=True)
     builders.add_other_family_slip(register, builders.add_carrier(register), "bspaohs")
     [company] = platform.fetch_account(token).companies

@@ -151,6 +151,25 @@ def test_slip_leaves_the_first_carrier_after_storage(list_turns, register, carri
     assert list_turns(carrier) == []
 
 
+def test_destination_that_fetches_the_load_from_storage_finds_the_slip(
+    list_turns, register, carrier, other_carrier
+):
+    site = builders.add_facility(register)
+    builders.add_temporary_storage_slip(
+        register, carrier, site, first_carrier=other_carrier, facility=carrier
+    )
+
+    assert list_turns(carrier) == [("TO_COLLECT", 1)]
+
+
+def test_storage_site_does_not_list_another_carriers_leg(
+    list_turns, register, carrier, other_carrier
+):
+    builders.add_temporary_storage_slip(register, other_carrier, storage_site=carrier)
+
+    assert list_turns(carrier) == []
+
+
 def test_appendix1_container_is_hidden(list_slips, register, carrier, producer):
     _, [child] = builders.add_appendix1_round(register, carrier, [producer])
 
