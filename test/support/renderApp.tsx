@@ -29,7 +29,9 @@ export async function renderApp(options: PhoneOptions & { initialUrl?: string } 
 
   let appProcess = await launch(options.initialUrl);
   return {
-    ...phone,
+    api: phone.api,
+    live: phone.live,
+    device: phone.device,
     get runtime() {
       return appProcess.runtime;
     },

@@ -22,7 +22,10 @@ export async function startApp(options: PhoneOptions = {}) {
   await settle();
 
   const app = {
-    ...phone,
+    api: phone.api,
+    live: phone.live,
+    device: phone.device,
+    services: phone.services,
     get process() {
       return appProcess;
     },
