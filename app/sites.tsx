@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ImportErrors } from '@/components/siteImport/ImportErrors';
 import { ImportGuide } from '@/components/siteImport/ImportGuide';
 import { ImportPreview, ImportTotals } from '@/components/siteImport/ImportPreview';
-import { ActionButton, ErrorNotice, Notice, Screen } from '@/components/ui';
+import { ActionButton, Card, EmptyState, ErrorNotice, Notice, Screen } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useActions } from '@/hooks/useActions';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -26,6 +26,13 @@ export default function SitesScreen(): ReactElement {
   const file = upload.data;
   const importId = file?.preview.importId;
   const isTooLarge = upload.isError && getErrorCode(upload.error) === 'REQUEST_TOO_LARGE';
+  const chooseFile = {
+    icon: 'folder-open-outline',
+    label: file ? texts.chooseAnotherFile : texts.chooseFile,
+    isDisabled: !isOnline,
+    isLoading: upload.isPending,
+    onPress: () => upload.mutate(),
+  } as const;
 
   if (confirmation.data) {
     return (
@@ -35,8 +42,15 @@ export default function SitesScreen(): ReactElement {
           <ActionButton size="lg" label={t.common.done} hasActivationDelay onPress={navigateBack} />
         }
       >
-        <Notice tone="synced" title={texts.importedTitle} message={texts.importedMessage} />
-        <ImportTotals counts={confirmation.data} />
+        <EmptyState
+          icon="checkmark"
+          tone="synced"
+          title={texts.importedTitle}
+          message={texts.importedMessage}
+        />
+        <Card>
+          <ImportTotals counts={confirmation.data} />
+        </Card>
       </Screen>
     );
   }
@@ -45,27 +59,19 @@ export default function SitesScreen(): ReactElement {
       title={texts.title}
       subtitle={file?.fileName}
       footer={
-        <>
+        importId ? (
           <ActionButton
-            size={importId ? 'md' : 'lg'}
-            variant={importId ? 'text' : 'filled'}
-            icon="folder-open-outline"
-            label={file ? texts.chooseAnotherFile : texts.chooseFile}
+            key="confirm"
+            size="lg"
+            label={texts.confirm}
+            hasActivationDelay
             isDisabled={!isOnline}
-            isLoading={upload.isPending}
-            onPress={() => upload.mutate()}
+            isLoading={confirmation.isPending}
+            onPress={() => confirmation.mutate(importId)}
           />
-          {importId && (
-            <ActionButton
-              size="lg"
-              label={texts.confirm}
-              hasActivationDelay
-              isDisabled={!isOnline}
-              isLoading={confirmation.isPending}
-              onPress={() => confirmation.mutate(importId)}
-            />
-          )}
-        </>
+        ) : (
+          <ActionButton size="lg" {...chooseFile} />
+        )
       }
     >
       {!isOnline && <Notice tone="pending" icon="cloud-offline-outline" message={texts.offline} />}
@@ -81,6 +87,7 @@ export default function SitesScreen(): ReactElement {
         ) : (
           <ImportErrors preview={file.preview} />
         ))}
+      {importId && <ActionButton variant="outlined" {...chooseFile} />}
     </Screen>
   );
 }

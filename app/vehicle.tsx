@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ActionButton, AppText, ErrorNotice, LeaveGuard, Screen } from '@/components/ui';
+import { NumberPlates } from '@/components/vehicle/NumberPlates';
 import { arePlatesValid, createPlateTexts, PlateFields } from '@/components/vehicle/PlateFields';
 import { useI18n } from '@/contexts/LanguageContext';
 import { isDeepEqual } from '@/domain/collections';
@@ -49,6 +50,7 @@ export default function VehicleScreen(): ReactElement {
         areErrorsShown={areErrorsShown}
       />
       <AppText color="foregroundSubtle">{t.settings.vehicleHint}</AppText>
+      <NumberPlates plates={plates} />
       <LeaveGuard isActive={!save.isSuccess && !isDeepEqual(plates, savedPlates)} />
     </Screen>
   );

@@ -2,15 +2,18 @@ import path from 'node:path';
 
 import { test as base, type JSHandle, type Page } from '@playwright/test';
 
+import type { Slip } from '@/api/types';
 import { createI18n, type Language, type Translations } from '@/i18n';
 import type { registerApp } from '@/registerApp';
 import { MAX_SCALED_FONT_SIZE } from '@/theme/typography';
 
 import type { createFakePhone, FakePhone, PhoneOptions } from '../fakes/phone';
+import type { seedPickup } from '../fakes/seedPickup';
 
 declare const window: Window & {
   createFakePhone: typeof createFakePhone;
   registerApp: typeof registerApp;
+  seedPickup: typeof seedPickup;
 };
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -31,11 +34,20 @@ interface Fixtures {
   capture(name: string): Promise<void>;
 }
 
+export type Launch = Fixtures['launch'];
+
 export function setOnline(phone: JSHandle<FakePhone>, isOnline: boolean) {
   return phone.evaluate(({ api, device }, value) => {
     api.isOffline = !value;
     device.connectivity.emit(value);
   }, isOnline);
+}
+
+export function seedPickupInPage(phone: JSHandle<FakePhone>, slips: Slip[], code?: string) {
+  return phone.evaluate((fakes, pickup) => window.seedPickup(fakes, pickup.slips, pickup.code), {
+    slips,
+    code,
+  });
 }
 
 /** A browser has no system font scale, so this applies the one that a phone would at 200%. */

@@ -75,6 +75,11 @@ export function CompanyList({ onSelected }: CompanyListProps): ReactElement {
             {company.isDormant && (
               <StatusChip tone="pending" icon="moon-outline" label={t.companies.dormant} />
             )}
+            {(!company.canSign || company.isDormant) && (
+              <AppText variant="caption" color="foregroundSubtle">
+                {t.companies.cannotSign}
+              </AppText>
+            )}
           </ListRow>
         ))}
       </RowGroup>

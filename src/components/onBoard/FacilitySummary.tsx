@@ -24,7 +24,7 @@ export function FacilitySummary({ facility }: FacilitySummaryProps): ReactElemen
           <AppText color="foregroundSubtle">{destination.address}</AppText>
         )}
         <AppText variant="heading" color="brandForeground">
-          {`${format.formatTonnes(totalGrams)} · ${t.common.slipCount(slips.length)}`}
+          {format.formatLoad(slips.length, totalGrams)}
         </AppText>
         {destination.isTemporaryStorage && (
           <StatusChip tone="neutral" icon="archive-outline" label={t.onBoard.temporaryStorage} />

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInspectedSlips } from '@/components/roadside/useInspectedSlips';
 import { SyncAlerts } from '@/components/sync/SyncAlerts';
-import { EmptyState, LoadFailure, SegmentedControl, SkeletonList } from '@/components/ui';
+import { EmptyState, LoadFailure, Notice, SegmentedControl, SkeletonList } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { LoadScope } from '@/domain/routeView';
 import { useActions } from '@/hooks/useActions';
@@ -19,6 +20,8 @@ export function LoadSummary(): ReactElement {
   const { refreshRoute, setLoadScope } = useActions();
   const { hasRoute, error } = useRouteStatus();
   const { facilities, delivered, slipCount, plates, scope, otherVehicleSlipCount } = useOnBoard();
+  const hasScopeChoice = otherVehicleSlipCount > 0 || (scope === 'company' && plates.length > 0);
+  const hasUnlistedLoad = useInspectedSlips().length > 0;
 
   function renderContent(): ReactElement {
     if (slipCount > 0 || delivered.length > 0) {
@@ -28,6 +31,7 @@ export function LoadSummary(): ReactElement {
       return <LoadFailure title={t.onBoard.loadFailed} errorCode={error} onRetry={refreshRoute} />;
     }
     if (!hasRoute) return <SkeletonList />;
+    if (hasUnlistedLoad) return <Notice tone="neutral" message={t.onBoard.unsignedLoad} />;
     return (
       <EmptyState
         icon="cube-outline"
@@ -45,7 +49,7 @@ export function LoadSummary(): ReactElement {
   return (
     <View style={styles.summary}>
       <SyncAlerts />
-      {plates.length > 0 && (
+      {hasScopeChoice && (
         <SegmentedControl<LoadScope>
           label={t.onBoard.scopeLabel}
           options={[

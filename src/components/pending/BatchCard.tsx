@@ -42,7 +42,9 @@ export function BatchCard({ batch, isFixShown }: BatchCardProps): ReactElement {
   const { fix, alternatives, errorMessage } = useBatchActions(batch);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const age = format.formatAge(now.getTime() - Date.parse(batch.signedAt));
-  const failureText = batch.failure && getFailureText(t, batch.failure);
+  const isWaitingForNetwork = batch.status === 'waiting' && batch.failure === 'NETWORK_UNREACHABLE';
+  const failureText = batch.failure && !isWaitingForNetwork && getFailureText(t, batch.failure);
+  const isFailure = STATUS_STYLES[batch.status].tone === 'failed';
   const canDiscard = batch.status !== 'sending' && batch.status !== 'conflict';
   const slips = [
     ...batch.slips.filter(({ state }) => state !== 'signed'),
@@ -67,14 +69,14 @@ export function BatchCard({ batch, isFixShown }: BatchCardProps): ReactElement {
           </View>
           {failureText && (
             <Notice
-              tone={STATUS_STYLES[batch.status].tone}
+              tone={isFailure ? 'failed' : 'pending'}
               title={failureText.title}
               message={failureText.action}
             />
           )}
           {!failureText && batch.status === 'waiting' && <AppText>{t.pending.waitingHint}</AppText>}
           {errorMessage !== null && <Notice tone="failed" message={errorMessage} />}
-          {isFixShown && <ActionButton {...fix} />}
+          {isFixShown && <ActionButton variant={isFailure ? 'filled' : 'tonal'} {...fix} />}
           {alternatives.map((action) => (
             <ActionButton key={action.label} variant="outlined" {...action} />
           ))}

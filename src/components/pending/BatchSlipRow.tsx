@@ -31,7 +31,7 @@ export function BatchSlipRow({ summary, batchFailure }: BatchSlipRowProps): Reac
     <View accessible style={styles.row}>
       <View>
         <SplitLine>
-          <AppText variant="bodyStrong">
+          <AppText variant="bodyStrong" style={styles.waste}>
             {slip.quantityGrams === null
               ? slip.wasteCode
               : `${slip.wasteCode} · ${format.formatTonnes(slip.quantityGrams)}`}
@@ -54,4 +54,5 @@ export function BatchSlipRow({ summary, batchFailure }: BatchSlipRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  waste: { alignSelf: 'center' },
 });

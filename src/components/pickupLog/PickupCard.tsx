@@ -47,18 +47,16 @@ export const PickupCard = memo(function PickupCard({ pickup }: PickupCardProps):
         style={styles.summary}
       >
         <SplitLine>
-          <AppText color="foregroundSubtle">{format.formatDateTime(pickup.signedAt)}</AppText>
+          <AppText color="foregroundSubtle" style={styles.date}>
+            {format.formatDateTime(pickup.signedAt)}
+          </AppText>
           <StatusChip {...STATUS_STYLES[status]} label={texts.statuses[status]} />
         </SplitLine>
         <View style={styles.titleLine}>
           <View style={styles.texts}>
             <AppText variant="heading">{pickup.pointName}</AppText>
             <AppText color="foregroundSubtle">
-              {[
-                driverName,
-                t.common.slipCount(slips.length),
-                format.formatTonnes(sumGrams(slips)),
-              ].join(' · ')}
+              {`${driverName} · ${format.formatLoad(slips.length, sumGrams(slips))}`}
             </AppText>
           </View>
           <Icon
@@ -87,6 +85,7 @@ export const PickupCard = memo(function PickupCard({ pickup }: PickupCardProps):
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  date: { alignSelf: 'center' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
   details: { paddingHorizontal: spacing.md, paddingBottom: 12 },

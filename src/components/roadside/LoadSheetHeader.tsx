@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadTotals } from '@/components/onBoard/LoadTotals';
-import { AppText, ChipRow, DetailRow, Notice } from '@/components/ui';
+import { AppText, DetailRow, Notice } from '@/components/ui';
+import { NumberPlates } from '@/components/vehicle/NumberPlates';
 import { useI18n } from '@/contexts/LanguageContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { RouteSlip } from '@/domain/types';
 import { useSession } from '@/hooks/useSession';
 import { useVehicle } from '@/hooks/useVehicle';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface LoadSheetHeaderProps {
   slips: RouteSlip[];
@@ -17,7 +17,6 @@ interface LoadSheetHeaderProps {
 
 export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement | null {
   const { t, format } = useI18n();
-  const { colors } = useTheme();
   const { company } = useSession();
   const plates = useVehicle();
   const texts = t.roadside.loadSheet;
@@ -42,16 +41,7 @@ export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement |
           ]}
         />
       ) : (
-        <ChipRow>
-          {plates.map((plate, index) => (
-            <View key={index} style={[styles.plate, { borderColor: colors.foreground }]}>
-              <View style={[styles.plateBand, { backgroundColor: colors.brandFill }]} />
-              <AppText variant="title" style={styles.plateText}>
-                {plate}
-              </AppText>
-            </View>
-          ))}
-        </ChipRow>
+        <NumberPlates plates={plates} />
       )}
       <View>
         <AppText role="heading" variant="title">
@@ -90,13 +80,4 @@ export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement |
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  plate: {
-    flexDirection: 'row',
-    maxWidth: '100%',
-    borderWidth: 2,
-    borderRadius: radii.sm,
-    overflow: 'hidden',
-  },
-  plateBand: { width: 12 },
-  plateText: { paddingHorizontal: 10, paddingVertical: spacing.xs, letterSpacing: 1 },
 });

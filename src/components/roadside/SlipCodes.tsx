@@ -9,6 +9,7 @@ import { useSession } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 
 import { InspectionCode } from './InspectionCode';
+import { PdfStatus } from './PdfStatus';
 import { QrCode } from './QrCode';
 
 type CodeKind = 'slipId' | 'inspectionLink';
@@ -46,6 +47,7 @@ export function SlipCodes({ slip }: SlipCodesProps): ReactElement {
           </AppText>
         </View>
       </View>
+      <PdfStatus slipId={slip.id} />
       {isLinkAvailable && (
         <SegmentedControl<CodeKind>
           label={t.roadside.codeKindLabel}

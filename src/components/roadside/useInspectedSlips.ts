@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isOnVehicle } from '@/domain/facilities';
+import { indexById } from '@/domain/collections';
 import type { RouteSlip } from '@/domain/types';
 import { useOnBoard } from '@/hooks/useOnBoard';
 
@@ -9,14 +9,11 @@ import { useOnBoard } from '@/hooks/useOnBoard';
  * including the loads whose signature was refused.
  */
 export function useInspectedSlips(): RouteSlip[] {
-  const { facilities, betweenLegs, refusedLoads, plates } = useOnBoard();
+  const { facilities, betweenLegs, refusedLoads } = useOnBoard('vehicle');
 
   return useMemo(() => {
-    const carriedSlips = [...facilities.flatMap(({ slips }) => slips), ...betweenLegs];
-    const refusedIds = new Set(refusedLoads.map(({ id }) => id));
-    const vehicleSlips = carriedSlips.filter(
-      (slip) => !refusedIds.has(slip.id) && (plates.length === 0 || isOnVehicle(slip, plates)),
-    );
-    return [...vehicleSlips, ...refusedLoads];
-  }, [facilities, betweenLegs, refusedLoads, plates]);
+    const slips = [...facilities.flatMap((facility) => facility.slips), ...betweenLegs];
+    // A slip can be both between legs and refused.
+    return [...indexById([...slips, ...refusedLoads]).values()];
+  }, [facilities, betweenLegs, refusedLoads]);
 }

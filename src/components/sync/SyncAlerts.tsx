@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useActions } from '@/hooks/useActions';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePendingActions } from '@/hooks/usePendingActions';
+import { useRouteStatus } from '@/hooks/useRouteStatus';
 import { useStorageProblems } from '@/hooks/useStorageProblems';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { spacing } from '@/theme';
 
 import { BatchAlert } from './BatchAlert';
@@ -18,9 +19,10 @@ export function SyncAlerts(): ReactElement | null {
     ({ status }) => status !== 'waiting' && status !== 'sending',
   );
   const storageProblems = useStorageProblems();
-  const { isOnline, refreshedAt, refreshError } = useSyncStatus();
+  const isOnline = useIsOnline();
+  const { hasRoute, error } = useRouteStatus();
   // Offline has its badge, and a failed first load has its own screen.
-  const shownRefreshError = isOnline && refreshedAt !== null ? refreshError : null;
+  const shownRefreshError = isOnline && hasRoute ? error : null;
 
   if (failedBatches.length === 0 && storageProblems.length === 0 && !shownRefreshError) return null;
   return (

@@ -15,6 +15,8 @@ export const onBoard = {
   emptyMessage: 'The slips that you sign appear here, grouped by facility.',
   otherVehicles: (count: number) =>
     `${pluralize(count, 'slip is', 'slips are')} on the company’s other vehicles.`,
+  unsignedLoad:
+    'No signed slip is on board. The load sheet lists the loads that still need a signature.',
   showStops: 'See what to collect',
   loadFailed: 'The route is not on this phone yet',
   awaitingReception: 'Waiting for the facility’s reception',

@@ -1,6 +1,6 @@
 export const pickupLog = {
   title: 'Pickup log',
-  scopes: { own: 'Your pickups', company: 'All the company’s pickups' },
+  scopes: { own: 'Your pickups', company: 'Whole company' },
   statuses: {
     SIGNED: 'Signed',
     PARTLY_SIGNED: 'Partly signed',

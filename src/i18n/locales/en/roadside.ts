@@ -17,6 +17,7 @@ export const roadside = {
   linkCodeLabel: 'QR code of the 30-minute inspection link',
   linkCaption: (time: string) => `30-minute link to the official PDF, valid until ${time}`,
   openPdf: 'Open PDF',
+  downloadPdf: 'Download the PDF',
   sharePdf: 'Share the PDF',
   pdfMissing: 'PDF not yet downloaded – connect once',
   pdfDownloadedAt: (dateTime: string) => `PDF downloaded ${dateTime}`,

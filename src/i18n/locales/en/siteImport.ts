@@ -2,7 +2,7 @@ import { pluralize } from './plural';
 
 export const siteImport = {
   title: 'Sites',
-  summary: 'Import or export positions and notes',
+  summary: 'Positions and access notes',
   introTitle: 'Put your sites in order of distance',
   intro:
     'Trackdéchets has no coordinates. Paraphe learns them at each pickup, or from your own list.',

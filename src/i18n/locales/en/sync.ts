@@ -28,8 +28,8 @@ export const sync = {
   },
   otherUsers: {
     title: (count: number) =>
-      `${pluralize(count, 'unsent pickup', 'unsent pickups')} from another driver`,
-    oldest: (age: string) => `Oldest signed ${age}.`,
-    message: 'That driver must sign in on this phone to send their signatures.',
+      `${pluralize(count, 'unsent pickup', 'unsent pickups')} on this phone`,
+    oldest: (age: string) => `First signed ${age}.`,
+    message: 'Only the driver who signed can send, by signing in here.',
   },
 };

@@ -1,6 +1,6 @@
 export const welcome = {
   appName: 'Paraphe',
-  headlineStart: 'Sign your waste slips ',
+  headlineStart: 'Sign your waste slips\n',
   headlineEmphasis: 'at the loading dock.',
   subtitle: 'Your route, both signatures and your roadside papers, even with no network.',
   features: { offline: 'Works offline', grouped: 'Grouped signing', roadside: 'QR code and PDF' },

@@ -4,8 +4,9 @@ export const companies: Translations['companies'] = {
   title: 'Votre établissement',
   signedInAs: (name) => `Compte de ${name}`,
   current: 'Actuel',
-  readOnly: 'Lecture seule\u00a0: vous ne pouvez pas signer',
-  dormant: 'En sommeil\u00a0: signatures refusées',
+  readOnly: 'Lecture seule',
+  dormant: 'En sommeil',
+  cannotSign: 'Tournée visible, signature impossible.',
   emptyTitle: 'Aucun transporteur sur ce compte',
   emptyMessage:
     'Demandez à votre bureau de vous inviter dans son établissement sur Trackdéchets, puis actualisez.',

@@ -16,6 +16,8 @@ export const onBoard: Translations['onBoard'] = {
   emptyMessage: 'Les bordereaux que vous signez apparaissent ici, classés par exutoire.',
   otherVehicles: (count) =>
     `${pluralize(count, 'bordereau est', 'bordereaux sont')} dans les autres véhicules de la flotte.`,
+  unsignedLoad:
+    'Aucun bordereau signé à bord. La fiche de chargement indique ce qui reste à signer.',
   showStops: 'Voir la tournée',
   loadFailed: 'La tournée n’est pas encore sur ce téléphone',
   awaitingReception: 'En attente de réception par l’exutoire',

@@ -2,7 +2,7 @@ import type { Translations } from '../en';
 
 export const pickupLog: Translations['pickupLog'] = {
   title: 'Journal des enlèvements',
-  scopes: { own: 'Vos enlèvements', company: 'Tous ceux de l’établissement' },
+  scopes: { own: 'Vos enlèvements', company: 'Toute la flotte' },
   statuses: {
     SIGNED: 'Signé',
     PARTLY_SIGNED: 'Signé en partie',

@@ -18,6 +18,7 @@ export const roadside: Translations['roadside'] = {
   linkCodeLabel: 'QR code du lien de contrôle de 30 minutes',
   linkCaption: (time) => `Lien de 30\u00a0minutes vers le PDF officiel, valable jusqu’à ${time}`,
   openPdf: 'Ouvrir le PDF',
+  downloadPdf: 'Télécharger le PDF',
   sharePdf: 'Partager le PDF',
   pdfMissing: 'PDF pas encore téléchargé – connectez-vous une fois au réseau',
   pdfDownloadedAt: (dateTime) => `PDF téléchargé le ${dateTime}`,

@@ -3,7 +3,7 @@ import { pluralize } from './plural';
 
 export const siteImport: Translations['siteImport'] = {
   title: 'Sites',
-  summary: 'Importer ou exporter positions et notes',
+  summary: 'Positions et notes d’accès',
   introTitle: 'Classez vos sites par distance',
   intro:
     'Trackdéchets n’a pas de coordonnées. Paraphe les apprend à chaque enlèvement, ou à partir de votre liste.',

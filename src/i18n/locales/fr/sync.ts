@@ -30,8 +30,8 @@ export const sync: Translations['sync'] = {
   },
   otherUsers: {
     title: (count) =>
-      `${pluralize(count, 'enlèvement non transmis', 'enlèvements non transmis')} d’un autre chauffeur`,
-    oldest: (age) => `Le plus ancien a été signé ${age}.`,
-    message: 'Ce chauffeur doit se connecter sur ce téléphone pour transmettre ses signatures.',
+      `${pluralize(count, 'enlèvement non transmis', 'enlèvements non transmis')} sur ce téléphone`,
+    oldest: (age) => `Première signature ${age}.`,
+    message: 'Seul le chauffeur signataire peut transmettre, en se connectant ici.',
   },
 };

@@ -2,10 +2,10 @@ import type { Translations } from '../en';
 
 export const welcome: Translations['welcome'] = {
   appName: 'Paraphe',
-  headlineStart: 'Signez vos bordereaux ',
+  headlineStart: 'Signez vos bordereaux\n',
   headlineEmphasis: 'au pied du camion.',
   subtitle: 'Votre tournée, les deux signatures et vos papiers de contrôle, même sans réseau.',
-  features: { offline: 'Hors ligne', grouped: 'Signature groupée', roadside: 'QR code et PDF' },
+  features: { offline: 'Sans réseau', grouped: 'Signature groupée', roadside: 'QR code et PDF' },
   signIn: 'Se connecter avec Trackdéchets',
   offline: 'Il faut du réseau pour se connecter.',
   signInFailures: {
