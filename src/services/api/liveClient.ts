@@ -21,23 +21,26 @@ export function createLiveClient(apiUrl: string): LiveClient {
         auth: (sendAuth) => void getCredentials().then(sendAuth, () => sendAuth({})),
       });
       const reconnectionTimer = createTimer(() => socket.connect());
-      let hasMissedEvents = false;
+      let interruptionCount = 0;
 
       // Socket.IO reconnects after a network failure, but not when the server ends the connection.
-      function handleInterruption(reconnectionDelayMs: number): void {
-        hasMissedEvents = true;
-        if (!socket.active) reconnectionTimer.schedule(reconnectionDelayMs);
+      function handleInterruption(): void {
+        const delayMs = RECONNECTION_DELAY_MS * 2 ** interruptionCount;
+        interruptionCount += 1;
+        if (!socket.active)
+          reconnectionTimer.schedule(Math.min(delayMs, MAX_RECONNECTION_DELAY_MS));
       }
 
       socket.on('route_changed', onRouteChanged);
       socket.on('connect', () => {
-        if (hasMissedEvents) onRouteChanged();
+        if (interruptionCount > 0) onRouteChanged();
+        interruptionCount = 0;
       });
-      socket.on('disconnect', () => handleInterruption(RECONNECTION_DELAY_MS));
+      socket.on('disconnect', handleInterruption);
       socket.on('connect_error', (error) => {
         // The route request renews an expired access token for the next attempt.
         if (error.message === 'UNAUTHENTICATED') onRouteChanged();
-        handleInterruption(MAX_RECONNECTION_DELAY_MS);
+        handleInterruption();
       });
 
       return () => {
