@@ -13,6 +13,8 @@ worker_connections = 2000
 keepalive = 75
 # Lets a signature batch finish during a restart.
 graceful_timeout = 30
+# Unused, and its default path would be shared by every instance on the host.
+control_socket_disable = True
 
 # The application logs each request itself: gunicorn's access log would hold the OAuth codes.
 accesslog = None

@@ -44,7 +44,7 @@ def create_simulator_settings(simulator_url: str, **values: Any) -> Settings:
 
 def create_local_runtime(send_mail: Callable[[Message], None]) -> Runtime:
     return Runtime(
-        broker_url="memory://",
+        broker_url="memory://localhost",
         rate_limit_storage_url="memory://",
         socket_queue_url=None,
         async_mode="threading",

@@ -5,8 +5,9 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
-from sqlalchemy import NullPool, Table, create_engine, make_url
+from sqlalchemy import NullPool, Table, create_engine, make_url, update
 
+from paraphe.auth.models import AuthSession
 from paraphe.extensions import db
 from paraphe.settings import DATABASE_DRIVER
 
@@ -54,5 +55,6 @@ def empty_all_tables() -> None:
 
 
 def empty_transient_tables() -> None:
+    db.session.execute(update(AuthSession).values(memberships_read_at=None))
     tables = reversed(db.metadata.sorted_tables)
     delete_rows(table for table in tables if table.info.get("is_transient"))

@@ -7,7 +7,7 @@ from typing import Any
 
 import flask_migrate
 import structlog
-from celery.beat import EmbeddedService, Scheduler
+from celery.beat import Scheduler, Service
 from celery.contrib.testing.worker import start_worker
 from flask import Flask, Response, abort, request
 from flask_cors import CORS
@@ -31,6 +31,7 @@ from paraphe.extensions import limiter
 from paraphe.live.sockets import start_subscription_checks
 from paraphe.logs import configure_logging
 from paraphe.replies import build_empty_response
+from paraphe.runtime import run_in_thread
 from paraphe.schemas import Environment
 from paraphe.settings import Settings, describe_invalid_settings
 
@@ -116,7 +117,7 @@ def main() -> None:
     server = make_server(host, port, app, threaded=True)
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with start_worker(celery, WORKER_THREAD_COUNT, pool="threads", perform_ping_check=False):
-        EmbeddedService(celery, thread=True, scheduler_cls=Scheduler).start()
+        run_in_thread(Service(celery, scheduler_cls=Scheduler).start)
         start_subscription_checks(app)
         print(describe_demo(list_simulated_environments()))
         print(f"Paraphe server listening on {settings.public_url}", flush=True)

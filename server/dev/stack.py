@@ -1,5 +1,6 @@
 """The production entry with real gunicorn, Celery, Redis and SMTP processes, all on loopback."""
 
+import os
 import subprocess
 import sys
 from collections.abc import Iterator, Mapping
@@ -60,8 +61,9 @@ def is_server_ready(url: str) -> bool:
 
 def migrate_database(environment: Mapping[str, str]) -> None:
     command = [sys.executable, "-m", "flask", "--app", "paraphe.wsgi", "db", "upgrade"]
+    variables = {**os.environ, **environment}
     subprocess.run(
-        command, cwd=SERVER_DIRECTORY, env=environment, check=True, stdout=subprocess.DEVNULL
+        command, cwd=SERVER_DIRECTORY, env=variables, check=True, stdout=subprocess.DEVNULL
     )
 
 

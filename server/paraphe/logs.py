@@ -11,8 +11,17 @@ from flask import Flask, Response, g, request
 from structlog.typing import Processor
 
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{8,64}")
-# Below WARNING, these log URLs and packets that hold a token or a code, or lines for every task.
-VERBOSE_LOGGER_NAMES = ["celery", "engineio", "httpcore", "httpx", "socketio", "werkzeug"]
+# Below WARNING, these log tokens, codes or client addresses, or lines for every task.
+VERBOSE_LOGGER_NAMES = [
+    "celery",
+    "engineio",
+    "flask-limiter",
+    "httpcore",
+    "httpx",
+    "redis",
+    "socketio",
+    "werkzeug",
+]
 
 logger = structlog.get_logger(__name__)
 
@@ -48,7 +57,6 @@ def start_request_log() -> None:
     is_usable = REQUEST_ID_PATTERN.fullmatch(proxy_request_id)
     g.request_id = proxy_request_id if is_usable else uuid4().hex
     g.request_start_time = perf_counter()
-    structlog.contextvars.clear_contextvars()
     structlog.contextvars.bind_contextvars(request_id=g.request_id)
 
 
@@ -67,3 +75,4 @@ def finish_request_log(response: Response) -> Response:
 def init_request_logging(app: Flask) -> None:
     app.before_request(start_request_log)
     app.after_request(finish_request_log)
+    app.teardown_request(lambda _: structlog.contextvars.clear_contextvars())

@@ -1,13 +1,46 @@
 """Outgoing mail."""
 
+import smtplib
+import ssl
+from contextlib import ExitStack
 from urllib.parse import urlsplit
 
-from flask import Flask
-from flask_mail import Message
+from flask import Flask, current_app
+from flask_mail import Connection, Message
 
 from paraphe.extensions import mail
 from paraphe.runtime import get_runtime
 from paraphe.settings import Settings
+
+SMTP_TIMEOUT_SECONDS = 30
+
+
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout and accepts any TLS certificate."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        options = self.mail
+        context = ssl.create_default_context()
+        host: smtplib.SMTP
+        if options.use_ssl:
+            host = smtplib.SMTP_SSL(
+                options.server, options.port, timeout=SMTP_TIMEOUT_SECONDS, context=context
+            )
+        else:
+            host = smtplib.SMTP(options.server, options.port, timeout=SMTP_TIMEOUT_SECONDS)
+        with ExitStack() as on_failure:
+            on_failure.callback(host.close)
+            if options.use_tls:
+                host.starttls(context=context)
+            if options.username and options.password:
+                host.login(options.username, options.password)
+            on_failure.pop_all()
+        return host
+
+
+def send_over_smtp(message: Message) -> None:
+    with VerifiedConnection(current_app.extensions["mail"]) as connection:
+        connection.send(message)
 
 
 def init_mail(app: Flask, settings: Settings) -> None:

@@ -5,8 +5,8 @@ from typing import Literal
 from pydantic import ValidationError
 
 from paraphe.application import create_app
-from paraphe.extensions import mail
 from paraphe.logs import configure_logging
+from paraphe.mail import send_over_smtp
 from paraphe.openapi import Application
 from paraphe.runtime import Runtime
 from paraphe.settings import ProductionSettings, describe_invalid_settings
@@ -24,6 +24,6 @@ def create_production_app(async_mode: Literal["gevent", "threading"]) -> Applica
         rate_limit_storage_url=settings.redis_url,
         socket_queue_url=settings.redis_url,
         async_mode=async_mode,
-        send_mail=mail.send,
+        send_mail=send_over_smtp,
     )
     return create_app(settings, runtime)

@@ -54,9 +54,7 @@ EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_ignore_empty=True, extra="ignore", frozen=True, hide_input_in_errors=True
-    )
+    model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True, hide_input_in_errors=True)
 
     database_url: DatabaseUrl = Field(repr=False)
     database_pool_size: PositiveInt = 10
@@ -103,8 +101,6 @@ class Settings(BaseSettings):
 
 
 class ProductionSettings(Settings):
-    model_config = SettingsConfigDict(env_file=".env")
-
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
 
 

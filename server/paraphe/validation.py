@@ -3,6 +3,7 @@
 from flask import Response, request
 from pydantic import ValidationError
 from pydantic_core import from_json
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from paraphe.error_codes import ErrorCode, FieldError
 from paraphe.errors import ApiError, InvalidFieldError
@@ -20,6 +21,9 @@ def require_json_object() -> None:
     """
     if not request.is_json or not request.get_data():
         return
+    # Werkzeug truncates a chunked body at the limit instead of refusing it.
+    if request.content_length is None and len(request.get_data()) == request.max_content_length:
+        raise RequestEntityTooLarge
     try:
         document = from_json(request.get_data(), allow_inf_nan=False)
     except ValueError as error:

@@ -1,4 +1,5 @@
 import ast
+import os
 import subprocess
 import sys
 
@@ -18,7 +19,7 @@ def run_python(*arguments, **variables):
     return subprocess.run(
         [sys.executable, *arguments],
         cwd=SERVER_DIRECTORY,
-        env={name.upper(): value for name, value in variables.items()},
+        env=os.environ | {name.upper(): value for name, value in variables.items()},
         capture_output=True,
         text=True,
         timeout=120,

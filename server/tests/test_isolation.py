@@ -6,8 +6,8 @@ from types import SimpleNamespace
 import pytest
 
 from dev.simulator import builders
+from tests.support.batches import build_route_batch
 from tests.support.replies import get_error
-from tests.support.requests import build_batch
 
 SITE_NOTE = "Confidential gate code"
 ALERT_ADDRESS = "office@carrier.example.com"
@@ -66,7 +66,7 @@ def owner(manager, register, carrier, producer):
     """A production carrier with a signed slip, its cached PDF, a site, an import and an alert."""
     builders.add_slip(register, carrier, producer)
     route = manager.get(f"/route?company={carrier.org_id}").json
-    owner = SimpleNamespace(slip=route["slips"][0], batch=build_batch(route), import_id=None)
+    owner = SimpleNamespace(slip=route["slips"][0], batch=build_route_batch(route), import_id=None)
     requests = build_requests(owner)
     for name in (
         "signatures.sign_batch",

@@ -9,7 +9,7 @@ from paraphe.retention import purge_expired_data
 from paraphe.route.models import RouteSnapshot
 from paraphe.signatures.models import BatchRecord
 from paraphe.sites.models import SiteImport
-from tests.support.requests import build_batch
+from tests.support.batches import sign_slips
 from tests.support.rows import count_rows
 from tests.support.time_travel import travel_forward
 
@@ -18,9 +18,7 @@ from tests.support.time_travel import travel_forward
 def store_one_row_of_each_kind(manager, register, carrier):
     slip = builders.add_slip(register, carrier)
     query = {"company": carrier.org_id}
-    manager.post(
-        "/signature-batches", json=build_batch(manager.get("/route", query_string=query).json)
-    )
+    sign_slips(manager, carrier, [slip])
     manager.get(f"/slips/{slip.id}/pdf", query_string=query)
     upload = (io.BytesIO(b"SIRET;address;latitude;longitude;note\n;Melun;48;2;\n"), "sites.csv")
     manager.post("/sites/imports", query_string=query, data={"file": upload})

@@ -20,8 +20,7 @@ VARIABLE_NAMES = {name.upper() for name in ProductionSettings.model_fields}
 
 
 @pytest.fixture(autouse=True)
-def set_required_variables(monkeypatch, tmp_path):
-    monkeypatch.chdir(tmp_path)
+def set_required_variables(monkeypatch):
     for name in VARIABLE_NAMES:
         monkeypatch.setenv(name, REQUIRED_VARIABLES.get(name, ""))
 

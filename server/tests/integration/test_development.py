@@ -13,7 +13,7 @@ from dev.sign_in import build_headers, sign_in
 from dev.simulator import Simulator, serve
 from dev.stack import is_server_ready
 from paraphe.application import close_app
-from tests.support.requests import build_batch
+from tests.support.batches import build_route_batch
 from tests.support.sockets import open_socket
 
 pytestmark = pytest.mark.xdist_group("development")
@@ -97,7 +97,7 @@ def test_alert_is_printed(server, api, tokens):
     route = api.get("/route").json()
     route["slips"] = [next(slip for slip in route["slips"] if slip["codeHolder"])]
 
-    api.post("/signature-batches", json=build_batch(route, producerCode="7395"))
+    api.post("/signature-batches", json=build_route_batch(route, producerCode="7395"))
 
     wait_until(lambda: "Mail to office@carrier.example.com" in server.read_log(), "the mail")
 

@@ -16,7 +16,8 @@ from dev.processes import wait_until
 from dev.sign_in import build_headers, sign_in
 from dev.simulator import Simulator, builders, office, serve
 from dev.stack import run_stack
-from tests.support.requests import build_batch
+from paraphe.validation import MAX_REQUEST_BYTES
+from tests.support.batches import build_route_batch
 from tests.support.sockets import open_socket
 
 # One pytest process runs the whole module, so that the stack starts once.
@@ -74,7 +75,7 @@ def phone(create_phone, slip):
 
 
 def sign_route(phone, **changes):
-    batch = build_batch(phone.api.get("/route").json(), **changes)
+    batch = build_route_batch(phone.api.get("/route").json(), **changes)
     return phone.api.post("/signature-batches", json=batch)
 
 
@@ -130,7 +131,7 @@ def test_sign_out_drops_the_socket(stack, phone, carrier):
 def test_refused_batch_sends_one_mail_however_often_it_is_repeated(stack, phone, create_phone):
     address = "office@carrier.example.com"
     create_phone("ADMIN").api.put("/alert-settings", json={"email": address})
-    batch = build_batch(phone.api.get("/route").json(), producerCode="7395")
+    batch = build_route_batch(phone.api.get("/route").json(), producerCode="7395")
 
     statuses = [phone.api.post("/signature-batches", json=batch).status_code for _ in range(3)]
     wait_until(lambda: stack.mails, "the mail", TIMEOUT_SECONDS)
@@ -146,7 +147,7 @@ def test_two_drivers_racing_for_a_slip_have_one_winner(
     phones = {"First Driver": phone, "Second Driver": create_phone()}
 
     def sign_as(driver_name):
-        batch = build_batch(route, driverName=driver_name)
+        batch = build_route_batch(route, driverName=driver_name)
         return phones[driver_name].api.post("/signature-batches", json=batch).status_code
 
     with ThreadPoolExecutor(2) as pool:
@@ -159,6 +160,16 @@ def test_two_drivers_racing_for_a_slip_have_one_winner(
 
 def test_every_reply_has_a_date(stack):
     assert "Date" in httpx.head(f"{stack.url}/health").headers
+
+
+def test_oversized_chunked_body_is_413(stack):
+    chunks = iter([b'{"refreshToken": "', b"a" * MAX_REQUEST_BYTES, b'"}'])
+
+    response = httpx.post(
+        f"{stack.url}/auth/refresh", content=chunks, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 413
 
 
 def test_logs_are_json_with_request_ids_and_without_secrets(stack, phone):

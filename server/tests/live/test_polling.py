@@ -9,6 +9,10 @@ from tests.support.rows import count_rows
 from tests.support.time_travel import travel_forward
 
 
+def count_listings(simulator):
+    return sum("forms" in request.operations for request in simulator.log.requests)
+
+
 @pytest.fixture
 def slip(register, carrier):
     return builders.add_slip(register, carrier)
@@ -44,7 +48,7 @@ def test_change_on_the_platform_is_announced_once(socket, poll, register, slip):
 def test_unchanged_route_is_not_announced(socket, poll, simulator):
     poll()
 
-    assert simulator.log.count_operations("forms") == 1
+    assert count_listings(simulator) == 1
     assert socket.get_received() == []
 
 
@@ -63,7 +67,7 @@ def test_company_with_several_active_users_is_polled_once(
 
     poll()
 
-    assert simulator.log.count_operations("forms") == 1
+    assert count_listings(simulator) == 1
 
 
 def test_company_that_nobody_opened_is_not_polled(driver, poll, simulator):
@@ -90,7 +94,7 @@ def test_open_socket_keeps_the_company_polled(app, socket, poll, simulator):
     with travel_forward(minutes=6):
         poll()
 
-    assert simulator.log.count_operations("forms") == 1
+    assert count_listings(simulator) == 1
 
 
 def test_revoked_token_ends_its_session_and_a_colleagues_is_used(

@@ -20,10 +20,18 @@ def fetch_route(client, company):
 def build_batch(client, company, slips, **fields):
     """Return a batch for the simulator's `slips`, as they now appear on the client's route."""
     route_slips = {slip["id"]: slip for slip in fetch_route(client, company)["slips"]}
-    selected = [route_slips[slip.id] for slip in slips]
+    return build_batch_body(company.org_id, [route_slips[slip.id] for slip in slips], **fields)
+
+
+def build_route_batch(route, **fields):
+    """Return a batch for every slip of `route`, a /route reply."""
+    return build_batch_body(route["company"]["orgId"], route["slips"], **fields)
+
+
+def build_batch_body(org_id, selected, **fields):
     return {
         "id": str(uuid4()),
-        "company": company.org_id,
+        "company": org_id,
         "pointId": selected[0]["pointId"],
         "pointName": selected[0]["origin"]["name"],
         "slipIds": [slip["id"] for slip in selected],
