@@ -8,22 +8,20 @@ from pydantic import BaseModel, TypeAdapter
 
 from paraphe.companies.schemas import Company
 from paraphe.route.schemas import FamilyCount
-from paraphe.slips import OriginKind, Slip, SlipStage
+from paraphe.slips import Origin, OriginKind, Slip, SlipStage
+from paraphe.trackdechets import Listing
 
 FORMAT_VERSION = 1
 # The fields of Company that describe the member who reads it.
 MEMBER_FIELDS = {"role", "can_sign", "is_manager"}
 
 
-class RouteContent(BaseModel):
-    company: Company
-    slips: list[Slip]
-    other_family_counts: list[FamilyCount] | None
+class RouteSummary(BaseModel):
+    """All of the route but its slips, which are stored serialized and sent without parsing."""
 
-    def compute_digest(self) -> str:
-        """Return a hash that does not depend on which member listed the route."""
-        text = self.model_dump_json(exclude={"company": MEMBER_FIELDS})
-        return hashlib.sha256(text.encode()).hexdigest()
+    company: Company
+    origins_by_point_id: dict[str, Origin]
+    other_family_counts: list[FamilyCount] | None
 
 
 class RouteEntry(NamedTuple):
@@ -32,14 +30,30 @@ class RouteEntry(NamedTuple):
     is_on_board: bool
 
 
+SLIPS_ADAPTER = TypeAdapter(list[Slip])
 ENTRIES_ADAPTER = TypeAdapter(list[RouteEntry])
 FAMILY_COUNTS_ADAPTER: TypeAdapter[list[FamilyCount] | None] = TypeAdapter(list[FamilyCount] | None)
 
 
-def list_entries(content: RouteContent) -> list[RouteEntry]:
+def build_summary(listing: Listing, family_counts: list[FamilyCount] | None) -> RouteSummary:
+    origins: dict[str, Origin] = {}
+    for slip in listing.slips:
+        origins.setdefault(slip.point_id, slip.origin)
+    return RouteSummary(
+        company=listing.company, origins_by_point_id=origins, other_family_counts=family_counts
+    )
+
+
+def compute_digest(summary: RouteSummary, slips_json: bytes) -> str:
+    """Return a hash of the route that does not depend on which member listed it."""
+    summary_json = summary.model_dump_json(exclude={"company": MEMBER_FIELDS})
+    return hashlib.sha256(summary_json.encode() + slips_json).hexdigest()
+
+
+def list_entries(listing: Listing) -> list[RouteEntry]:
     """Return the slips in the order in which phones ask for PDFs: on board, then by point."""
-    org_id = content.company.org_id
-    slips = sorted(content.slips, key=lambda slip: (not is_on_board(slip, org_id), slip.point_id))
+    org_id = listing.company.org_id
+    slips = sorted(listing.slips, key=lambda slip: (not is_on_board(slip, org_id), slip.point_id))
     return [RouteEntry(slip.id, slip.updated_at, is_on_board(slip, org_id)) for slip in slips]
 
 

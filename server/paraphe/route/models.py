@@ -26,8 +26,9 @@ class RouteSnapshot(Model):
     lease_expires_at: Mapped[datetime | None]
     # 0 until the first listing is stored.
     format_version: Mapped[int] = mapped_column(default=0)
-    content_json: Mapped[bytes] = mapped_column(mysql.LONGBLOB, default=b"", deferred=True)
-    # A small index of `content_json`, which a PDF request can read without parsing the slips.
+    summary_json: Mapped[bytes] = mapped_column(mysql.LONGBLOB, default=b"", deferred=True)
+    slips_json: Mapped[bytes] = mapped_column(mysql.LONGBLOB, default=b"", deferred=True)
+    # A small index of `slips_json`, which a PDF request can read without parsing the slips.
     entries_json: Mapped[bytes] = mapped_column(mysql.LONGBLOB, default=b"", deferred=True)
     content_digest: Mapped[str | None] = mapped_column(String(64))
     has_unreported_change: Mapped[bool] = mapped_column(default=False)

@@ -15,8 +15,11 @@ from paraphe.route.content import (
     ENTRIES_ADAPTER,
     FAMILY_COUNTS_ADAPTER,
     FORMAT_VERSION,
-    RouteContent,
+    SLIPS_ADAPTER,
     RouteEntry,
+    RouteSummary,
+    build_summary,
+    compute_digest,
     list_entries,
 )
 from paraphe.route.leases import acquire_lease, is_lease_free, iterate_attempts
@@ -24,6 +27,7 @@ from paraphe.route.models import RouteSnapshot
 from paraphe.route.schemas import FamilyCount
 from paraphe.schemas import Environment
 from paraphe.trackdechets import (
+    Listing,
     PlatformError,
     PlatformUnavailableError,
     Priority,
@@ -54,11 +58,18 @@ class CarrierAccess:
         return {"environment": self.environment, "org_id": self.org_id}
 
 
-def load_content(access: CarrierAccess) -> RouteContent:
-    """Return the company's route, at most SNAPSHOT_LIFETIME old and not invalidated since."""
+def load_route(access: CarrierAccess) -> tuple[RouteSummary, bytes]:
+    """Return the route's summary and its slips as JSON, current within SNAPSHOT_LIFETIME."""
     ensure_snapshot(access, SNAPSHOT_LIFETIME, Priority.ROUTE)
-    query = select(RouteSnapshot.content_json).filter_by(**access.key)
-    return RouteContent.model_validate_json(db.session.scalars(query).one())
+    query = select(RouteSnapshot.summary_json, RouteSnapshot.slips_json).filter_by(**access.key)
+    summary_json, slips_json = db.session.execute(query).one()
+    return RouteSummary.model_validate_json(summary_json), slips_json
+
+
+def load_content(access: CarrierAccess) -> Listing:
+    """Return the company's route with its slips parsed."""
+    summary, slips_json = load_route(access)
+    return Listing(summary.company, SLIPS_ADAPTER.validate_json(slips_json))
 
 
 def load_entries(
@@ -151,17 +162,19 @@ def replace_snapshot(access: CarrierAccess, priority: Priority) -> None:
     client = get_platform_client(access.environment)
     listing = client.list_slips(access.token, access.org_id, priority)
     counts = load_family_counts(access, snapshot, listing.company, priority)
-    content = RouteContent(company=listing.company, slips=listing.slips, other_family_counts=counts)
     db.session.commit()
+    summary = build_summary(listing, counts)
+    slips_json = SLIPS_ADAPTER.dump_json(listing.slips)
 
     db.session.refresh(snapshot, with_for_update=True)
     # A listing that outlived its lease must not replace one that began after an invalidation.
     if snapshot.listed_generation <= generation:
-        digest = content.compute_digest()
+        digest = compute_digest(summary, slips_json)
         snapshot.has_unreported_change |= snapshot.content_digest not in (None, digest)
         snapshot.content_digest = digest
-        snapshot.content_json = content.model_dump_json().encode()
-        snapshot.entries_json = ENTRIES_ADAPTER.dump_json(list_entries(content))
+        snapshot.summary_json = summary.model_dump_json().encode()
+        snapshot.slips_json = slips_json
+        snapshot.entries_json = ENTRIES_ADAPTER.dump_json(list_entries(listing))
         snapshot.format_version = FORMAT_VERSION
         snapshot.listed_generation = generation
         snapshot.listed_at = get_current_time()

@@ -5,13 +5,12 @@ from flask import Response, request
 from paraphe.companies.memberships import Membership, require_membership
 from paraphe.extensions import db
 from paraphe.openapi import create_blueprint
-from paraphe.replies import build_json_response
 from paraphe.route.content import MEMBER_FIELDS
 from paraphe.route.schemas import CollectionPoint, Route
-from paraphe.route.snapshots import CarrierAccess, load_content
+from paraphe.route.snapshots import CarrierAccess, load_route
 from paraphe.schemas import CompanyQuery
 from paraphe.sites.store import get_sites
-from paraphe.slips import Origin, Slip
+from paraphe.slips import Origin
 
 blueprint = create_blueprint("route", __name__)
 
@@ -22,31 +21,31 @@ def get_route(query: CompanyQuery) -> Response:
 
     Send the reply's ETag in If-None-Match to get 304 while nothing has changed.
     """
-    response = build_json_response(build_route(require_membership(query.company)))
+    membership = require_membership(query.company)
+    response = Response(serialize_route(membership), mimetype="application/json")
     # A weak tag is the same under every Content-Encoding.
     response.add_etag(weak=True)
     response.make_conditional(request)
     return response
 
 
-def build_route(membership: Membership) -> Route:
-    content = load_content(CarrierAccess.from_membership(membership))
-    points = list_points(membership, content.slips)
+def serialize_route(membership: Membership) -> bytes:
+    """Return the Route as JSON. Its slips are copied as stored, to spare parsing them."""
+    summary, slips_json = load_route(CarrierAccess.from_membership(membership))
+    points = list_points(membership, summary.origins_by_point_id)
     db.session.commit()
     member_values = {name: getattr(membership.company, name) for name in MEMBER_FIELDS}
-    return Route(
-        company=content.company.model_copy(update=member_values),
+    route = Route(
+        company=summary.company.model_copy(update=member_values),
         points=points,
-        slips=content.slips,
-        other_family_counts=content.other_family_counts,
+        slips=[],
+        other_family_counts=summary.other_family_counts,
     )
+    other_fields = route.model_dump_json(exclude={"slips"}).removeprefix("{").encode()
+    return b'{"slips":%b,%b' % (slips_json, other_fields)
 
 
-def list_points(membership: Membership, slips: list[Slip]) -> list[CollectionPoint]:
-    """Return the points of `slips`. The first slip of a point gives its origin."""
-    origins: dict[str, Origin] = {}
-    for slip in slips:
-        origins.setdefault(slip.point_id, slip.origin)
+def list_points(membership: Membership, origins: dict[str, Origin]) -> list[CollectionPoint]:
     sites = get_sites(membership.environment, membership.org_id, list(origins))
     return [
         CollectionPoint(

@@ -6,6 +6,7 @@ import pytest
 from dev.demo import generate_fleet
 from dev.simulator import Fault, builders, office
 from paraphe.clock import get_current_time
+from paraphe.route.schemas import Route
 from paraphe.route.snapshots import invalidate_route
 
 POSITION = {"latitude": 48.54, "longitude": 2.66}
@@ -35,6 +36,14 @@ def test_slips_of_one_site_share_a_point(get_route, register, carrier, producer)
         ("ON_BOARD", point["id"]),
         ("TO_COLLECT", point["id"]),
     ]
+
+
+def test_reply_is_exactly_a_route(get_route, register, carrier):
+    builders.add_slip(register, carrier)
+
+    reply = get_route()
+
+    assert Route.model_validate_json(reply.data).model_dump(mode="json") == reply.json
 
 
 def test_site_edit_shows_on_a_cached_route(get_route, driver, register, carrier, producer):

@@ -110,7 +110,7 @@ def test_wait_for_another_workers_listing_is_bounded(
 
 def test_snapshot_of_another_format_is_listed_again(get_route, call_in_context, clock):
     get_route()
-    unreadable = {"format_version": 99, "content_json": b"[]", "family_counts_json": "{}"}
+    unreadable = {"format_version": 99, "summary_json": b"[]", "family_counts_json": "{}"}
     call_in_context(update_snapshots, unreadable)
 
     assert get_route().status_code == 200
