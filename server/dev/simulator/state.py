@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 
+from dev.simulator.api.listing_cache import RenderedSlips
 from dev.simulator.clock import Clock, get_system_time
 from dev.simulator.faults import FaultPlan
 from dev.simulator.rate_limit import RateCounter
@@ -35,6 +36,7 @@ class Simulator:
         self.log.clear()
         self.faults.clear()
         self.rate_counter = RateCounter(self.clock)
+        self.rendered_slips: RenderedSlips = {}
         # Minimum duration in seconds, by operation name.
         self.latency: Mapping[str, float] = {}
         # Requests per minute, address and environment. None disables the limit.

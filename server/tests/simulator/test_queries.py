@@ -32,6 +32,21 @@ def test_forms_skips_a_slip_when_the_cursor_left_the_filter(api, register, carri
     assert list_ids(api, after=ids[1]) == [ids[3]]
 
 
+def test_forms_shows_a_change_between_two_identical_queries(api, register, carrier):
+    query = "{ forms { id customId } }"
+    ids = add_slip_ids(register, carrier, 3)
+    api.get_data(query)
+    office.edit_slip(register, ids[1], {"customId": "B-2"})
+
+    forms = api.get_data(query)["forms"]
+
+    assert [(form["id"], form["customId"]) for form in forms] == [
+        (ids[0], None),
+        (ids[1], "B-2"),
+        (ids[2], None),
+    ]
+
+
 def test_forms_is_empty_after_an_unknown_cursor(api, slip):
     assert list_ids(api, after="unknown") == []
 

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from dev.simulator.accounts import User
+from dev.simulator.api.listing_cache import ListingCache
 from dev.simulator.errors import ForbiddenError
 from dev.simulator.records import Fields
 from dev.simulator.register import Register
@@ -18,6 +19,7 @@ class RequestContext:
     register: Register
     base_url: str
     user: User | None
+    listing_cache: ListingCache
     executed_operations: list[str] = field(default_factory=list)
 
 

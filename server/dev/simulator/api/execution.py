@@ -99,6 +99,8 @@ def execute_operation(context: RequestContext, request: OperationRequest) -> Ope
         variable_values=request.variables,
         operation_name=request.operation_name,
     )
+    if result.data is not None:
+        context.listing_cache.complete_pages(result.data)
     latencies = [context.simulator.latency.get(name, 0) for name in context.executed_operations]
     # Mutations run in series, and queries concurrently.
     duration = sum(latencies) if checked.is_mutation else max(latencies, default=0)

@@ -28,7 +28,6 @@ _ROOT_RESOLVERS: dict[str, RootResolver] = {
     "myCompanies": queries.list_my_companies,
     "companyInfos": queries.get_company_profile,
     "form": queries.get_form,
-    "forms": queries.list_forms,
     "formsLifeCycle": queries.list_status_logs,
     "formPdf": queries.create_download_link,
     "createPdfAccessToken": queries.create_road_control_link,
@@ -52,6 +51,9 @@ def _resolve_root_field(
     call = Call(
         context.simulator, context.register, context.base_url, context.user, info.field_name
     )
+    if info.field_name == "forms":
+        slips = queries.list_forms(call, arguments)
+        return context.listing_cache.remove_rendered_slips(str(info.path.key), slips)
     return _ROOT_RESOLVERS[info.field_name](call, arguments)
 
 

@@ -13,6 +13,7 @@ from dev.simulator.api.execution import (
     execute_operation,
     format_pathless_error,
 )
+from dev.simulator.api.listing_cache import ListingCache
 from dev.simulator.errors import UserInputError
 from dev.simulator.web.context import get_base_url, get_register, get_simulator
 
@@ -44,11 +45,15 @@ def list_requested_fields() -> tuple[str, ...]:
     return tuple(name for item in operations for name in check_document(item.query).root_fields)
 
 
-def _create_context() -> RequestContext:
+def _create_context(operation: OperationRequest) -> RequestContext:
     register = get_register()
     token = request.authorization.token if request.authorization else None
     user = register.find_token_owner(token or "")
-    return RequestContext(get_simulator(), register, get_base_url(), user)
+    simulator = get_simulator()
+    listing_cache = ListingCache(
+        simulator.rendered_slips, operation.query, operation.operation_name
+    )
+    return RequestContext(simulator, register, get_base_url(), user, listing_cache)
 
 
 @blueprint.post("/", strict_slashes=False)
@@ -58,12 +63,12 @@ def execute_request() -> ResponseReturnValue:
     except UserInputError as error:
         return {"errors": [format_pathless_error(error)]}, 400
     if not isinstance(body, list):
-        reply = execute_operation(_create_context(), body)
+        reply = execute_operation(_create_context(body), body)
         return dict(reply.body), reply.status
     if len(body) > MAX_ARRAY_LENGTH:
         return {"error": f"Batching is limited to {MAX_ARRAY_LENGTH} operations per request."}, 400
 
-    contexts = [_create_context() for _ in body]
+    contexts = [_create_context(operation) for operation in body]
     with ThreadPoolExecutor(MAX_ARRAY_LENGTH) as executor:
         replies = list(executor.map(execute_operation, contexts, body))
     return [reply.body for reply in replies], max((reply.status for reply in replies), default=400)
