@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
@@ -7,6 +7,7 @@ import { FilterPanel } from '@/components/collect/FilterPanel';
 import { EMPTY_FILTER, encodeFilter } from '@/components/collect/filterParams';
 import { RouteOverview } from '@/components/collect/RouteOverview';
 import { StopList } from '@/components/collect/StopList';
+import { useOrderFreeze } from '@/components/collect/useOrderFreeze';
 import { SyncAlerts } from '@/components/sync/SyncAlerts';
 import { SyncBar } from '@/components/sync/SyncBar';
 import { IconButton, Screen } from '@/components/ui';
@@ -23,12 +24,10 @@ export default function ToCollectScreen(): ReactElement {
   const listRef = useRef<FlatList<Stop>>(null);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [isOrderFrozen, setIsOrderFrozen] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isOrderFrozen, setIsOrderFrozen] = useOrderFreeze();
+
   const route = useToCollect({ ...filter, isOrderFrozen });
   const stops = [...route.openStops, ...route.skippedStops, ...route.doneStops];
-
-  useFocusEffect(useCallback(() => setIsOrderFrozen(false), []));
 
   const openStop = useCallback(
     (id: string) =>
@@ -36,11 +35,9 @@ export default function ToCollectScreen(): ReactElement {
     [filter],
   );
 
-  async function refresh(): Promise<void> {
+  function refresh(): Promise<void> {
     setIsOrderFrozen(false);
-    setIsRefreshing(true);
-    await refreshRoute();
-    setIsRefreshing(false);
+    return refreshRoute();
   }
 
   function toggleFilter(): void {
@@ -55,27 +52,19 @@ export default function ToCollectScreen(): ReactElement {
       isScrollable={false}
       title={t.collect.title}
       subtitle={format.formatLongDate(now)}
-      belowHeader={<SyncBar />}
+      belowHeader={<SyncBar onRefresh={refresh} />}
       headerActions={
-        <>
-          <IconButton
-            icon={isFilterOpen ? 'close' : 'search-outline'}
-            label={isFilterOpen ? t.collect.filter.close : t.collect.filter.open}
-            onPress={toggleFilter}
-          />
-          <IconButton
-            icon="refresh"
-            label={t.collect.refresh}
-            isLoading={isRefreshing}
-            onPress={refresh}
-          />
-        </>
+        <IconButton
+          icon={isFilterOpen ? 'close' : 'search-outline'}
+          label={isFilterOpen ? t.collect.filter.close : t.collect.filter.open}
+          onPress={toggleFilter}
+        />
       }
     >
       <StopList
         ref={listRef}
         stops={stops}
-        isRefreshing={isRefreshing}
+
         onRefresh={refresh}
         onOpen={openStop}
         onTouch={() => setIsOrderFrozen(true)}

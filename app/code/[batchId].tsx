@@ -9,7 +9,6 @@ import { EmptyState, IconLine, Screen, SkeletonList } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useActions } from '@/hooks/useActions';
 import { useBatch } from '@/hooks/useBatch';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
 export default function CodeRetryScreen(): ReactElement {
   const { t } = useI18n();
@@ -49,7 +48,7 @@ export default function CodeRetryScreen(): ReactElement {
       ecoOrganisme={batch.ecoOrganisme}
       isEcoOrganismeInitial={batch.isSignedByEcoOrganisme}
       isSaving={resubmission.isPending}
-      errorMessage={resubmission.isError ? getErrorMessage(t, resubmission.error) : undefined}
+      saveError={resubmission.error}
       onConfirm={resubmission.mutate}
     >
       <SlipsPreview
@@ -59,7 +58,7 @@ export default function CodeRetryScreen(): ReactElement {
       {batch.producerSignerName !== null && (
         <IconLine icon="person-outline" text={batch.producerSignerName} />
       )}
-      {!isShort && <IconLine icon="checkmark-circle-outline" text={t.signing.again.kept} />}
+      <IconLine icon="checkmark-circle-outline" text={t.signing.again.kept} />
     </CodeScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, SkeletonList } from '@/components/ui';
+import { EmptyState, LoadFailure, SkeletonList } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useRouteStatus } from '@/hooks/useRouteStatus';
 
@@ -21,15 +21,7 @@ export function EmptyRoute({
 
   if (!hasRoute) {
     if (!error) return <SkeletonList />;
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="pending"
-        title={t.collect.unavailable}
-        message={t.errors.api[error]}
-        action={{ label: t.common.retry, icon: 'refresh', onPress: onRefresh }}
-      />
-    );
+    return <LoadFailure title={t.collect.unavailable} errorCode={error} onRetry={onRefresh} />;
   }
   if (isFiltered) {
     return (

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { screenStyles, SectionLabel } from '@/components/ui';
@@ -17,8 +17,8 @@ interface StopListProps {
   stops: Stop[];
   header: ReactElement;
   emptyState: ReactElement;
-  isRefreshing: boolean;
-  onRefresh(): void;
+
+  onRefresh(): Promise<void>;
   onOpen(pointId: string): void;
   onTouch(): void;
 }
@@ -28,14 +28,21 @@ export function StopList({
   stops,
   header,
   emptyState,
-  isRefreshing,
+
   onRefresh,
   onOpen,
   onTouch,
 }: StopListProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useI18n();
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const nextStop = stops[0]?.status === 'open' ? stops[0] : null;
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
 
   function renderStop(stop: Stop, previousStop: Stop | undefined): ReactElement {
     if (stop === nextStop) return <NextStopCard stop={stop} onOpen={onOpen} />;
@@ -66,7 +73,7 @@ export function StopList({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={onRefresh}
+          onRefresh={refresh}
           tintColor={colors.brandForeground}
           colors={[colors.brandForeground]}
           progressBackgroundColor={colors.surfaceBar}

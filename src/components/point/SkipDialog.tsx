@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Dialog, ListRow, Notice, RowGroup, type IconName } from '@/components/ui';
+import { Dialog, ErrorNotice, ListRow, RowGroup, type IconName } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { SkipReason } from '@/domain/types';
 import { useActions } from '@/hooks/useActions';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
 const REASONS: { reason: SkipReason; icon: IconName }[] = [
   { reason: 'SITE_CLOSED', icon: 'lock-closed-outline' },
@@ -30,13 +29,14 @@ export function SkipDialog({ pointId, onClose }: SkipDialogProps): ReactElement 
 
   return (
     <Dialog title={t.point.skip.title} onClose={onClose}>
-      {skipping.isError && <Notice tone="failed" message={getErrorMessage(t, skipping.error)} />}
+      <ErrorNotice error={skipping.error} />
       <RowGroup>
         {REASONS.map(({ reason, icon }) => (
           <ListRow
             key={reason}
             icon={icon}
             title={t.point.skip.reasons[reason]}
+            trailing={false}
             onPress={() => skipping.mutate(reason)}
           />
         ))}

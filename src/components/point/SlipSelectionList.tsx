@@ -32,6 +32,7 @@ export function SlipSelectionList({
 }: SlipSelectionListProps): ReactElement {
   const { t, format } = useI18n();
   const { selectedSlips } = selection;
+  const selectedGrams = sumGrams(selectedSlips);
   const holderIds = [...new Set(slips.map(getHolderId))];
   const hasSeveralHolders = holderIds.filter(Boolean).length > 1;
   const rows = holderIds.flatMap((id) => slips.filter((slip) => getHolderId(slip) === id));
@@ -72,7 +73,11 @@ export function SlipSelectionList({
               >
                 <SplitLine>
                   <AppText variant="heading">{t.point.selectAll}</AppText>
-                  <AppText color="foregroundSubtle">{format.formatTonnes(sumGrams(slips))}</AppText>
+                  <AppText color="foregroundSubtle">
+                    {selectedGrams > 0
+                      ? format.formatTonnes(selectedGrams)
+                      : t.common.slipCount(slips.length)}
+                  </AppText>
                 </SplitLine>
                 {slips.length > MAX_SELECTION_SIZE && (
                   <AppText color="foregroundSubtle">

@@ -26,7 +26,7 @@ export function CarrierCard({ form, areErrorsShown }: CarrierCardProps): ReactEl
           icon="person-outline"
           title={form.driverName}
           details={form.signature.plates.join(' · ') || undefined}
-          trailing={<Icon name="pencil" size={18} color="foregroundSubtle" />}
+          trailing={<Icon name="chevron-down" size={20} color="foregroundSubtle" />}
           onPress={() => setIsExpanded(true)}
         />
       </Card>

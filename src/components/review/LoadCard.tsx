@@ -76,7 +76,7 @@ export const LoadCard = memo(function LoadCard({
           <AppText variant={quantityGrams === null ? 'heading' : 'total'} color="brandForeground">
             {quantity}
           </AppText>
-          <Icon name="pencil" size={18} color="foregroundSubtle" />
+          <Icon name="keypad-outline" size={20} color="foregroundSubtle" />
         </Touchable>
         <Touchable
           aria-label={t.review.editPackaging(slip.wasteCode, packaging)}
@@ -84,7 +84,7 @@ export const LoadCard = memo(function LoadCard({
           style={[styles.field, fieldColors]}
         >
           <AppText variant="bodyStrong">{packaging}</AppText>
-          <Icon name="pencil" size={18} color="foregroundSubtle" />
+          <Icon name="chevron-down" size={20} color="foregroundSubtle" />
         </Touchable>
       </View>
       {slip.quantityGrams !== null && slip.quantityGrams !== quantityGrams && (
@@ -98,6 +98,7 @@ export const LoadCard = memo(function LoadCard({
       {error && <FieldError message={t.errors.validation[error]} />}
       {isTypeEditable && (
         <SegmentedControl
+          isQuiet
           label={t.review.quantityType(slip.wasteCode)}
           options={[
             { value: 'ESTIMATED', label: t.slip.quantityTypes.ESTIMATED },

@@ -12,9 +12,11 @@ import type { CodeEntry } from './useCodeEntry';
 interface CodePadProps {
   entry: CodeEntry;
   holderName: string;
+  /** Shows a Confirm key in the keypad. */
+  onConfirm?(): void;
 }
 
-export function CodePad({ entry, holderName }: CodePadProps): ReactElement {
+export function CodePad({ entry, holderName, onConfirm }: CodePadProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useI18n();
   const { digitCount, error } = entry;
@@ -34,12 +36,12 @@ export function CodePad({ entry, holderName }: CodePadProps): ReactElement {
       <View style={styles.prompt}>
         <View accessible aria-live="polite" style={styles.holder}>
           <AppText
-            variant={entry.isRepeating ? 'captionStrong' : 'caption'}
+            variant={entry.isRepeating ? 'bodyStrong' : 'body'}
             color={entry.isRepeating ? 'brandForeground' : 'foregroundSubtle'}
           >
             {entry.isRepeating ? t.signing.repeatCode : t.signing.enterCode}
           </AppText>
-          <AppText variant="bodyStrong">{holderName}</AppText>
+          <AppText variant="heading">{holderName}</AppText>
         </View>
         <View
           accessible
@@ -73,7 +75,7 @@ export function CodePad({ entry, holderName }: CodePadProps): ReactElement {
           </AppText>
         </View>
       )}
-      <Keypad onKeyPress={entry.pressKey} />
+      <Keypad onKeyPress={entry.pressKey} onConfirm={onConfirm} />
     </View>
   );
 }
@@ -81,8 +83,16 @@ export function CodePad({ entry, holderName }: CodePadProps): ReactElement {
 const styles = StyleSheet.create({
   // The keypad stays at the bottom, so that a message above it never moves a key.
   pad: { marginTop: 'auto', gap: spacing.sm },
-  prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  holder: { flex: 1 },
+  // A long name takes the full width and sends the boxes below it.
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  holder: { flexGrow: 1, flexShrink: 1 },
   boxes: { flexDirection: 'row', gap: 5 },
   box: {
     width: 34,

@@ -6,8 +6,8 @@ import {
   ActionButton,
   AppText,
   Dialog,
+  ErrorNotice,
   IconButton,
-  Notice,
   Screen,
   screenStyles,
   SegmentedControl,
@@ -17,6 +17,7 @@ import { spacing } from '@/theme';
 
 import { CodePad } from './CodePad';
 import { useCodeEntry } from './useCodeEntry';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export interface CodeSignature {
   code: string;
@@ -29,7 +30,7 @@ interface CodeScreenProps {
   ecoOrganisme: Party | null;
   isEcoOrganismeInitial: boolean;
   isSaving?: boolean;
-  errorMessage?: string;
+  saveError?: Error | null;
   scrollRef?: Ref<ScrollView>;
   onConfirm(signature: CodeSignature): void;
   /** Shown above the code. */
@@ -43,18 +44,21 @@ export function CodeScreen({
   ecoOrganisme,
   isEcoOrganismeInitial,
   isSaving,
-  errorMessage,
+  saveError = null,
   scrollRef,
   onConfirm,
   children,
 }: CodeScreenProps): ReactElement {
   const { t } = useI18n();
   const entry = useCodeEntry();
+  // A short window has no room for a button under the keypad, so Confirm becomes one of its keys.
+  const isShort = useIsShortWindow();
   const [owner, setOwner] = useState(isEcoOrganismeInitial ? 'ecoOrganisme' : 'producer');
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const signingEcoOrganisme = owner === 'ecoOrganisme' ? ecoOrganisme : null;
 
   function confirm(): void {
+    if (isSaving) return;
     const code = entry.readCode();
     if (code) onConfirm({ code, isSignedByEcoOrganisme: signingEcoOrganisme !== null });
   }
@@ -71,8 +75,7 @@ export function CodeScreen({
         />
       }
       footer={
-        <>
-          {errorMessage !== undefined && <Notice tone="failed" message={errorMessage} />}
+        !isShort && (
           <ActionButton
             size="lg"
             icon="checkmark"
@@ -81,7 +84,7 @@ export function CodeScreen({
             hasActivationDelay
             onPress={confirm}
           />
-        </>
+        )
       }
     >
       <ScrollView
@@ -92,6 +95,7 @@ export function CodeScreen({
         {children}
         {ecoOrganisme && (
           <SegmentedControl
+            isQuiet
             label={t.signing.codeOwner}
             options={[
               { value: 'producer', label: t.signing.producer },
@@ -101,7 +105,12 @@ export function CodeScreen({
             onChange={setOwner}
           />
         )}
-        <CodePad entry={entry} holderName={(signingEcoOrganisme ?? codeHolder).name} />
+        <ErrorNotice error={saveError} />
+        <CodePad
+          entry={entry}
+          holderName={(signingEcoOrganisme ?? codeHolder).name}
+          onConfirm={isShort ? confirm : undefined}
+        />
       </ScrollView>
       {isHelpOpen && (
         <Dialog title={t.signing.help.title} onClose={() => setIsHelpOpen(false)}>

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { Party } from '@/api/types';
-import { ChipRow, ChoiceChip, LeaveGuard, TextField } from '@/components/ui';
+import { AppText, ChipRow, ChoiceChip, LeaveGuard, TextField } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { compareLoads, listLoadChanges } from '@/domain/draft';
 import type { SigningDraft } from '@/domain/types';
@@ -64,6 +64,9 @@ export function ProducerSignature({ draft, codeHolder }: ProducerSignatureProps)
       scrollRef={scrollRef}
       onConfirm={confirm}
     >
+      <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
+        {t.signing.greeting}
+      </AppText>
       <View style={isShort ? styles.shortLayout : styles.tallLayout}>
         <SlipsPreview slips={slips} isCompact={isShort} />
         <View style={isShort && styles.shortName}>
@@ -104,7 +107,7 @@ export function ProducerSignature({ draft, codeHolder }: ProducerSignatureProps)
 }
 
 const styles = StyleSheet.create({
-  tallLayout: { gap: 12, paddingTop: spacing.xs },
-  shortLayout: { flexDirection: 'row', gap: spacing.sm },
-  shortName: { flex: 1 },
+  tallLayout: { gap: 12 },
+  shortLayout: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  shortName: { flexGrow: 1, flexBasis: 180 },
 });

@@ -3,13 +3,21 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MeasuredPosition } from '@/api/types';
-import { ActionButton, AppText, LeaveGuard, Notice, Screen, TextField } from '@/components/ui';
+import {
+  ActionButton,
+  AppText,
+  ErrorNotice,
+  LeaveGuard,
+  Notice,
+  Screen,
+  TextField,
+} from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import type { Stop } from '@/domain/types';
 import { validateAccessNote } from '@/domain/validation';
 import { useActions } from '@/hooks/useActions';
 import { useSession } from '@/hooks/useSession';
-import { getErrorMessage, getValidationMessage } from '@/i18n/errorMessages';
+import { getValidationMessage } from '@/i18n/errorMessages';
 import { navigateBack } from '@/navigation';
 
 import { PositionCard } from './PositionCard';
@@ -48,7 +56,7 @@ export function SiteEditor({ stop }: SiteEditorProps): ReactElement {
       title={t.site.title}
       footer={
         <>
-          {saving.isError && <Notice tone="failed" message={getErrorMessage(t, saving.error)} />}
+          <ErrorNotice error={saving.error} />
           <ActionButton
             size="lg"
             label={t.common.save}

@@ -15,7 +15,12 @@ import { summarizeSync } from './syncSummary';
 /** The bar is pinned, so larger text would leave a small phone no room for the list. */
 const MAX_TEXT_SCALE = 1.3;
 
-export function SyncBar(): ReactElement {
+interface SyncBarProps {
+  /** Replaces the plain route refresh. */
+  onRefresh?(): void;
+}
+
+export function SyncBar({ onRefresh }: SyncBarProps): ReactElement {
   const { t, format } = useI18n();
   const { colors } = useTheme();
   const { refreshRoute } = useActions();
@@ -81,7 +86,7 @@ export function SyncBar(): ReactElement {
         icon="refresh"
         label={t.sync.refreshRoute}
         isLoading={status.isRefreshing}
-        onPress={refreshRoute}
+        onPress={onRefresh ?? refreshRoute}
       />
       {pdfs.isDownloading && (
         <View

@@ -58,7 +58,7 @@ export function Dialog({ title, subtitle, onClose, footer, children }: DialogPro
                 {title}
               </AppText>
               {subtitle !== undefined && (
-                <AppText color="foregroundSubtle" numberOfLines={1}>
+                <AppText color="foregroundSubtle" numberOfLines={2}>
                   {subtitle}
                 </AppText>
               )}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  titles: { flex: 1, paddingTop: 14, paddingBottom: spacing.sm },
+  titles: { flex: 1, paddingTop: 14, paddingBottom: 12 },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },

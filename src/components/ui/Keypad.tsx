@@ -12,28 +12,29 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const KEY_GAP = 6;
-const KEY_ROWS: QuantityKey[][] = [
+const DIGIT_ROWS: QuantityKey[][] = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
-  ['separator', '0', 'backspace'],
 ];
 
 interface KeypadProps {
   onKeyPress(key: QuantityKey): void;
   hasSeparator?: boolean;
+  /** Adds a filled key at the bottom right, as on a payment terminal. Excludes the separator. */
+  onConfirm?(): void;
 }
 
 export const Keypad = memo(function Keypad({
   onKeyPress,
   hasSeparator = false,
+  onConfirm,
 }: KeypadProps): ReactElement {
   const { colors } = useTheme();
   const { t, format } = useI18n();
   const { haptics } = useServices();
 
   function renderKey(key: QuantityKey): ReactNode {
-    if (key === 'separator' && !hasSeparator) return <View key={key} style={styles.cell} />;
     return (
       <Touchable
         key={key}
@@ -61,11 +62,34 @@ export const Keypad = memo(function Keypad({
 
   return (
     <View style={styles.keypad}>
-      {KEY_ROWS.map((keys) => (
+      {DIGIT_ROWS.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map(renderKey)}
         </View>
       ))}
+      {onConfirm ? (
+        <View style={styles.row}>
+          {renderKey('backspace')}
+          {renderKey('0')}
+          <Touchable
+            testID="keypad-key"
+            aria-label={t.common.confirm}
+            onPress={onConfirm}
+            style={[styles.cell, styles.key, { backgroundColor: colors.brandFill }]}
+          >
+            <Icon name="checkmark-sharp" size={28} color="onBrand" />
+            <AppText variant="bodyStrong" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+              {t.common.confirm}
+            </AppText>
+          </Touchable>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          {hasSeparator ? renderKey('separator') : <View style={styles.cell} />}
+          {renderKey('0')}
+          {renderKey('backspace')}
+        </View>
+      )}
     </View>
   );
 });

@@ -36,7 +36,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="foregroundSubtle" align={align} numberOfLines={1}>
+          <AppText variant="caption" color="foregroundSubtle" align={align} numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

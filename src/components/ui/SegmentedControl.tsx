@@ -9,6 +9,11 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 4;
+const SELECTED_LOOKS = {
+  filled: { fill: 'brandFill', border: 'brandFill', label: 'onBrand' },
+  quiet: { fill: 'surfaceCard', border: 'brand', label: 'brandForeground' },
+  disabled: { fill: 'divider', border: 'divider', label: 'foreground' },
+} as const;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -16,6 +21,8 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange(value: Value): void;
   isDisabled?: boolean;
+  /** Outlines the selected segment instead of filling it, for a control repeated in a list. */
+  isQuiet?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -24,10 +31,12 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isDisabled = false,
+  isQuiet = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const selectedFill = isDisabled ? colors.divider : colors.brandFill;
-  const selectedColor = isDisabled ? 'foreground' : 'onBrand';
+  const enabledLook = isQuiet ? SELECTED_LOOKS.quiet : SELECTED_LOOKS.filled;
+  const look = isDisabled ? SELECTED_LOOKS.disabled : enabledLook;
+  const selectedStyle = { backgroundColor: colors[look.fill], borderColor: colors[look.border] };
 
   return (
     <View
@@ -37,7 +46,8 @@ export function SegmentedControl<Value extends string>({
     >
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? selectedColor : 'foregroundSubtle';
+        const color = isSelected ? look.label : 'foregroundSubtle';
+        const icon = isQuiet && isSelected ? 'checkmark' : option.icon;
         return (
           <Touchable
             key={option.value}
@@ -49,8 +59,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: selectedFill }]}>
-              {option.icon && <Icon name={option.icon} size={20} color={color} />}
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              {icon && <Icon name={icon} size={20} color={color} />}
               <AppText variant="bodyStrong" color={color} align="center">
                 {option.label}
               </AppText>
@@ -73,6 +83,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: sizes.target / 2 - SEGMENT_INSET,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { getToneColors, radii, spacing, toneTokens, type Tone } from '@/theme';
+import { getToneColors, radii, toneTokens, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,9 +16,12 @@ export interface StatusChipProps {
 export function StatusChip({ tone, icon, label }: StatusChipProps): ReactElement {
   const { colors } = useTheme();
   const { foreground } = toneTokens[tone];
+  const { tint } = getToneColors(colors, tone);
+  // The neutral tint is too close to the brand tint to outline a chip by itself.
+  const borderColor = tone === 'neutral' ? colors.divider : tint;
 
   return (
-    <View style={[styles.chip, { backgroundColor: getToneColors(colors, tone).tint }]}>
+    <View style={[styles.chip, { backgroundColor: tint, borderColor }]}>
       <Icon name={icon} size={16} color={foreground} />
       <AppText variant="captionStrong" color={foreground}>
         {label}
@@ -35,7 +38,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: radii.lg,
   },
 });

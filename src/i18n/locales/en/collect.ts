@@ -6,7 +6,6 @@ export const collect = {
   stopsDone: (count: number) => selectPlural(count, 'stop done', 'stops done'),
   tonnesLeft: 'to collect',
   tonnesCollected: 'collected',
-  refresh: 'Refresh the route',
   nextStop: 'Next stop',
   openStop: 'Open this stop',
   sections: { open: 'Then', skipped: 'Skipped today', done: 'Done today' },

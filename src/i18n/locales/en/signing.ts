@@ -1,5 +1,6 @@
 export const signing = {
   title: 'Producer signature',
+  greeting: 'Hello, please sign this pickup',
   invitation: (load: string) => `You are signing ${load}`,
   handover: (carrierName: string) => `You hand your waste over to ${carrierName}.`,
   signerName: 'Your name',
@@ -12,8 +13,8 @@ export const signing = {
   codeOwner: 'Whose code',
   producer: 'Producer',
   ecoOrganisme: 'Eco-organisme',
-  enterCode: 'Signature code of',
-  repeatCode: 'Once more, the code of',
+  enterCode: 'Enter the code of',
+  repeatCode: 'Repeat the code of',
   codeProgress: (count: number, length: number) => `${count} of ${length} digits entered`,
   codeMismatch: 'The two codes differ. Start again.',
   codeRepeatIncomplete: 'Enter the code a second time.',

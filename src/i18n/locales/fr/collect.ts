@@ -7,7 +7,6 @@ export const collect: Translations['collect'] = {
   stopsDone: (count) => selectPlural(count, 'arrêt fait', 'arrêts faits'),
   tonnesLeft: 'à collecter',
   tonnesCollected: 'collecté',
-  refresh: 'Actualiser la tournée',
   nextStop: 'Prochain arrêt',
   openStop: 'Ouvrir cet arrêt',
   sections: { open: 'Ensuite', skipped: 'Passés aujourd’hui', done: 'Faits aujourd’hui' },

@@ -3,6 +3,7 @@ import { pluralize } from './plural';
 
 export const signing: Translations['signing'] = {
   title: 'Signature du producteur',
+  greeting: 'Bonjour, merci de signer ici',
   invitation: (load) => `Vous signez ${load}`,
   handover: (carrierName) => `Vous remettez vos déchets à ${carrierName}.`,
   signerName: 'Votre nom',
@@ -15,8 +16,8 @@ export const signing: Translations['signing'] = {
   codeOwner: 'Titulaire du code',
   producer: 'Producteur',
   ecoOrganisme: 'Éco-organisme',
-  enterCode: 'Code de signature de',
-  repeatCode: 'À nouveau, le code de',
+  enterCode: 'Saisissez le code de',
+  repeatCode: 'Répétez le code de',
   codeProgress: (count, length) =>
     `${pluralize(count, 'chiffre saisi', 'chiffres saisis')} sur ${length}`,
   codeMismatch: 'Les deux codes diffèrent. Recommencez.',
