@@ -1,0 +1,56 @@
+import * as Brightness from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { createDisplay } from './display';
+
+const USER_BRIGHTNESS = 0.3;
+let brightness: number;
+
+jest.mock('expo-brightness');
+jest.mock('expo-keep-awake');
+
+const flushPromises = () => new Promise(setImmediate);
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  brightness = USER_BRIGHTNESS;
+  jest.mocked(Brightness.getBrightnessAsync).mockImplementation(async () => brightness);
+  jest.mocked(Brightness.setBrightnessAsync).mockImplementation(async (value) => {
+    brightness = value;
+  });
+  jest.mocked(Brightness.restoreSystemBrightnessAsync).mockImplementation(async () => {
+    brightness = USER_BRIGHTNESS;
+  });
+});
+
+describe('activateFullBrightness', () => {
+  it('keeps the screen on at full brightness', async () => {
+    createDisplay().activateFullBrightness();
+    await flushPromises();
+
+    expect(brightness).toBe(1);
+    expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  });
+
+  it('stays active until every caller has released it', async () => {
+    const display = createDisplay();
+    const releaseFirst = display.activateFullBrightness();
+    display.activateFullBrightness();
+
+    releaseFirst();
+    await flushPromises();
+
+    expect(brightness).toBe(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
+
+  it('restores the user’s brightness after activations in quick succession', async () => {
+    const display = createDisplay();
+
+    display.activateFullBrightness()();
+    display.activateFullBrightness()();
+    await flushPromises();
+
+    expect(brightness).toBe(USER_BRIGHTNESS);
+  });
+});
