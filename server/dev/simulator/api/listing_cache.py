@@ -13,7 +13,7 @@ from dev.simulator.slips import Slip
 # With a directive or another slip's fields, a slip's result depends on more than the slip.
 _UNCACHEABLE_QUERY = re.compile(r"@|\bgrouping\b|\bgroupedIn\b")
 
-# The record and its result, by operation, alias and slip id. A change to a slip replaces its record.
+# The record and its result, by operation, alias and slip id. A change replaces the record.
 RenderedSlips = dict[tuple[str, str, str], tuple[Slip, Fields]]
 
 
