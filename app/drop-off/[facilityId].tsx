@@ -1,18 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DropOffForm } from '@/components/dropOff/DropOffForm';
 import { ActionButton, EmptyState, Screen } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
+import type { Facility } from '@/domain/types';
 import { useOnBoard } from '@/hooks/useOnBoard';
 import { navigateBack } from '@/navigation';
 
 export default function DropOffScreen(): ReactElement {
   const { t } = useI18n();
   const { facilityId } = useLocalSearchParams<{ facilityId: string }>();
-  const facility = useOnBoard().facilities.find(({ id }) => id === facilityId);
+  const { facilities } = useOnBoard();
+  // Keeps the slips in view while the screen closes, although they have left the truck.
+  const [submittedFacility, setSubmittedFacility] = useState<Facility | null>(null);
+  const facility = submittedFacility ?? facilities.find(({ id }) => id === facilityId);
 
-  if (facility) return <DropOffForm facility={facility} />;
+  if (facility) return <DropOffForm facility={facility} onSubmit={setSubmittedFacility} />;
   return (
     <Screen
       title={t.dropOff.title}

@@ -31,7 +31,7 @@ export default function RoadsideScreen(): ReactElement {
         headerActions={
           nextSlip && (
             <IconButton
-              icon="play-skip-forward-outline"
+              icon="arrow-forward-circle-outline"
               label={t.roadside.nextSlip}
               onPress={() => router.setParams({ id: nextSlip.id })}
             />

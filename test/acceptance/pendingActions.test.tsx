@@ -15,10 +15,12 @@ describe('sync bar', () => {
   });
 
   it('counts the PDFs while they download', async () => {
+    const slips = buildSlips(2);
     await renderApp({
+      slips,
       initialUrl: '/on-board',
       prepare({ api }) {
-        api.setSlips(buildSlips(3));
+        api.setSlips([...slips, buildSlip()]);
         api.failNext('getSlipPdf', 'stall');
       },
     });

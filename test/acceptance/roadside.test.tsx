@@ -41,7 +41,7 @@ describe('Roadside', () => {
 
     await pressAndSettle('Share the PDF');
 
-    expect(app.device.documents.sharedPaths).toEqual([expect.stringContaining(slip.id)]);
+    expect(app.device.documents.sharedPaths).toEqual([expect.stringContaining(slip.readableId)]);
   });
 
   it('keeps the QR code when the PDF is missing', async () => {

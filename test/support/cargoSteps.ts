@@ -5,7 +5,6 @@ import type { Slip } from '@/api/types';
 import type { FakePhone } from '../fakes/phone';
 import { seedPickup } from '../fakes/seedPickup';
 
-import { pressButton } from './interactions';
 import { renderApp, settleApp } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -31,7 +30,7 @@ export function renderUnsentPickup(
 }
 
 export async function pressAndSettle(name: string | RegExp) {
-  await pressButton(name);
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, { interval: 500 }));
   await settleApp();
 }
 

@@ -53,9 +53,10 @@ const SlipCheckbox = memo(function SlipCheckbox({
 
 interface DropOffFormProps {
   facility: Facility;
+  onSubmit(facility: Facility): void;
 }
 
-export function DropOffForm({ facility }: DropOffFormProps): ReactElement {
+export function DropOffForm({ facility, onSubmit }: DropOffFormProps): ReactElement {
   const { t } = useI18n();
   const { dropOffSlips } = useActions();
   const { haptics } = useServices();
@@ -73,6 +74,7 @@ export function DropOffForm({ facility }: DropOffFormProps): ReactElement {
         selectedSlips.map(({ id }) => id),
         chosenTime ?? now,
       ),
+    onMutate: () => onSubmit(facility),
     onSuccess() {
       haptics.play('saved');
       navigateBack();
@@ -97,7 +99,7 @@ export function DropOffForm({ facility }: DropOffFormProps): ReactElement {
             label={t.dropOff.confirm(selectedSlips.length)}
             hasActivationDelay
             isDisabled={selectedSlips.length === 0 || timeError !== null}
-            isLoading={dropOff.isPending}
+            isLoading={dropOff.isPending || dropOff.isSuccess}
             onPress={() => dropOff.mutate()}
           />
         </>

@@ -45,11 +45,13 @@ export const FacilityHeader = memo(function FacilityHeader({
 interface FacilitySlipProps {
   slip: RouteSlip;
   isLast: boolean;
+  arePlatesShown: boolean;
 }
 
 export const FacilitySlip = memo(function FacilitySlip({
   slip,
   isLast,
+  arePlatesShown,
 }: FacilitySlipProps): ReactElement {
   const { colors } = useTheme();
 
@@ -64,7 +66,7 @@ export const FacilitySlip = memo(function FacilitySlip({
       <SlipRow slip={slip} onPress={() => router.push(`/slip/${slip.id}`)}>
         <ChipRow>
           <SyncChip syncState={slip.syncState} />
-          {slip.plates.length > 0 && (
+          {arePlatesShown && slip.plates.length > 0 && (
             <StatusChip tone="neutral" icon="bus-outline" label={slip.plates.join(' · ')} />
           )}
         </ChipRow>

@@ -18,7 +18,7 @@ export function LoadList(): ReactElement {
   const { t } = useI18n();
   const { colors } = useTheme();
   const { refreshRoute } = useActions();
-  const { facilities, delivered } = useOnBoard();
+  const { facilities, delivered, scope } = useOnBoard();
   const refresh = useMutation({ mutationFn: () => refreshRoute() });
   const rows = useMemo(() => listLoadRows(facilities, delivered), [facilities, delivered]);
 
@@ -27,7 +27,9 @@ export function LoadList(): ReactElement {
       case 'facility':
         return <FacilityHeader facility={row.facility} />;
       case 'slip':
-        return <FacilitySlip slip={row.slip} isLast={row.isLast} />;
+        return (
+          <FacilitySlip slip={row.slip} isLast={row.isLast} arePlatesShown={scope === 'company'} />
+        );
       case 'deliveredHeading':
         return (
           <View style={styles.heading}>

@@ -51,6 +51,7 @@ export function LoadSummary(): ReactElement {
       <SyncAlerts />
       {hasScopeChoice && (
         <SegmentedControl<LoadScope>
+          isQuiet
           label={t.onBoard.scopeLabel}
           options={[
             { value: 'vehicle', label: t.onBoard.scopes.vehicle },

@@ -27,11 +27,17 @@ export function useBatchActions(batch: BatchSummary): BatchActions {
     mutationFn: (number: string) => externalApps.callPhoneNumber(number),
   });
   const { status, failure, contactPhone } = batch;
+  const hasChangedSlip = batch.slips.some(({ change }) => change !== null);
 
   const signAgain: BatchAction = {
     label: t.pending.signAgain,
     icon: 'create-outline',
     onPress: () => router.push(`/point/${batch.pointId}`),
+  };
+  const dismiss: BatchAction = {
+    label: t.pending.dismiss,
+    icon: 'checkmark',
+    onPress: () => dismissal.mutate(),
   };
 
   function getFix(): BatchAction {
@@ -42,9 +48,7 @@ export function useBatchActions(batch: BatchSummary): BatchActions {
         onPress: () => router.push(`/code/${batch.id}`),
       };
     }
-    if (status === 'conflict') {
-      return { label: t.pending.dismiss, icon: 'checkmark', onPress: () => dismissal.mutate() };
-    }
+    if (status === 'conflict') return hasChangedSlip ? signAgain : dismiss;
     if (failure === 'FIELD_LOCKED' || failure === 'QUANTITY_INVALID') return signAgain;
     return {
       label: status === 'waiting' || status === 'sending' ? t.pending.sendNow : t.common.retry,
@@ -73,7 +77,7 @@ export function useBatchActions(batch: BatchSummary): BatchActions {
         },
       ];
     }
-    return batch.slips.some(({ change }) => change !== null) ? [signAgain] : [];
+    return status === 'conflict' && hasChangedSlip ? [dismiss] : [];
   }
 
   function getActionErrorMessage(): string | null {

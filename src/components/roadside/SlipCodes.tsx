@@ -50,6 +50,7 @@ export function SlipCodes({ slip }: SlipCodesProps): ReactElement {
       <PdfStatus slipId={slip.id} />
       {isLinkAvailable && (
         <SegmentedControl<CodeKind>
+          isQuiet
           label={t.roadside.codeKindLabel}
           options={[
             { value: 'slipId', label: codeKinds.slipId },

@@ -40,10 +40,12 @@ export const siteImport = {
   row: (rowNumber: number) => `Row ${rowNumber}`,
   wholeFile: 'File',
   errors: {
-    FILE_NOT_CSV: 'This is not a CSV file. In your spreadsheet, choose Save as, then CSV.',
+    FILE_NOT_CSV:
+      'This file is not a CSV file, or its accents cannot be read. In your spreadsheet, choose Save as, then CSV UTF-8.',
     FILE_EMPTY: 'The file has no sites.',
     TOO_MANY_ROWS: 'The file has more than 20,000 rows. Split it.',
-    COLUMN_MISSING: 'This column is missing from the header row.',
+    COLUMN_MISSING:
+      'This column is missing. The row of titles needs SIRET, Address, Latitude and Longitude.',
     COLUMN_DUPLICATED: 'This column appears twice.',
     ROW_MALFORMED: 'The cells do not line up with the header. Check its separators and quotes.',
     SIRET_INVALID: 'This is not a valid SIRET.',

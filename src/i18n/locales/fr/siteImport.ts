@@ -43,10 +43,11 @@ export const siteImport: Translations['siteImport'] = {
   wholeFile: 'Fichier',
   errors: {
     FILE_NOT_CSV:
-      'Ce n’est pas un fichier CSV. Dans votre tableur, choisissez Enregistrer sous, puis CSV.',
+      'Ce fichier n’est pas un CSV, ou ses accents sont illisibles. Dans votre tableur, choisissez Enregistrer sous, puis CSV UTF-8.',
     FILE_EMPTY: 'Le fichier ne contient aucun site.',
     TOO_MANY_ROWS: 'Le fichier dépasse 20\u00a0000 lignes. Scindez-le.',
-    COLUMN_MISSING: 'Cette colonne manque dans la ligne d’en-tête.',
+    COLUMN_MISSING:
+      'Cette colonne manque. La ligne de titres doit contenir SIRET, Adresse, Latitude et Longitude.',
     COLUMN_DUPLICATED: 'Cette colonne figure deux fois.',
     ROW_MALFORMED:
       'Les cellules ne correspondent pas à l’en-tête. Vérifiez les séparateurs et les guillemets.',
