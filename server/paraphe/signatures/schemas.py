@@ -65,10 +65,10 @@ class SignatureBatch(ApiModel):
     point_id: PointId
     point_name: str = Field(max_length=500)
     slip_ids: list[SlipId] = Field(min_length=1, max_length=MAX_BATCH_SLIP_COUNT)
-    quantities: dict[SlipId, QuantityTonnes] = Field(
+    quantities: dict[str, QuantityTonnes] = Field(
         description="Corrected quantities in tonnes. A slip without an entry keeps its quantity."
     )
-    slip_details: dict[SlipId, SlipDetails] = Field(description="One entry per slip id.")
+    slip_details: dict[str, SlipDetails] = Field(description="One entry per slip id.")
     producer_signer_name: SignerName | None
     is_signed_by_eco_organisme: bool = False
     driver_name: SignerName
