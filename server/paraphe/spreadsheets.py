@@ -28,8 +28,8 @@ def escape_text(text: str) -> str:
 
 def unescape_text(cell: str) -> str:
     """Reverse `escape_text`. An apostrophe that it would not have added is kept."""
-    text = cell.removeprefix(TEXT_MARKER)
-    return text if escape_text(text) == cell else cell
+    is_escaped = cell.startswith(TEXT_MARKER) and NON_LITERAL_TEXT.fullmatch(cell[1:])
+    return cell[1:] if is_escaped else cell
 
 
 def format_office_time(timestamp: datetime) -> str:

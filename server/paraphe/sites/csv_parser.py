@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from dataclasses import dataclass, field
 
 import charset_normalizer
@@ -19,8 +20,11 @@ from paraphe.sites.schemas import (
 from paraphe.sites.values import clean_text
 from paraphe.spreadsheets import unescape_text
 
-# Excel's "CSV UTF-8", "Unicode Text", "CSV", "CSV (Macintosh)" and "CSV (MS-DOS)".
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "mac_roman", "cp850"]
+# Excel's "CSV UTF-8", "Unicode Text" and "CSV". With a second single-byte encoding to choose from,
+# short files are misread.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# What the French accents of the Macintosh and MS-DOS encodings become in cp1252.
+MISREAD_ACCENTS = re.compile("[\u017d\u02c6\u2030\u0192\u201a\u0160\u2021]")
 REQUIRED_COLUMNS = [SiteColumn.SIRET, SiteColumn.ADDRESS, SiteColumn.LATITUDE, SiteColumn.LONGITUDE]
 MAX_ERROR_VALUE_LENGTH = 100
 
@@ -47,9 +51,10 @@ def parse_site_list(content: bytes) -> SiteList:
     """Return the valid rows of the CSV file `content`, and its errors."""
     site_list = SiteList()
     decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded is None or "\0" in (text := str(decoded)):
+    if decoded is None or not is_readable(decoded):
         site_list.add_error(ImportErrorCode.FILE_NOT_CSV)
         return site_list
+    text = str(decoded)
     if not text.strip():
         site_list.add_error(ImportErrorCode.FILE_EMPTY)
         return site_list
@@ -65,6 +70,12 @@ def parse_site_list(content: bytes) -> SiteList:
         site_list.add_error(ImportErrorCode.FILE_EMPTY)
     site_list.errors.sort(key=lambda error: error.row_number or 0)
     return site_list
+
+
+def is_readable(decoded: charset_normalizer.CharsetMatch) -> bool:
+    text = str(decoded)
+    is_misread = decoded.encoding == "cp1252" and MISREAD_ACCENTS.search(text) is not None
+    return not is_misread and "\0" not in text
 
 
 def check_columns(site_list: SiteList, columns: list[str | None]) -> None:
@@ -83,8 +94,9 @@ def split_rows(site_list: SiteList, text: str, header: Header) -> list[tuple[int
     row_number = header.row_number
     try:
         for row_number, cells in enumerate(reader, start=header.row_number + 1):
-            if any(map(str.strip, cells)):
-                rows.append((row_number, drop_trailing_empty_cells(cells)))
+            if not "".join(cells).strip():
+                continue
+            rows.append((row_number, drop_trailing_empty_cells(cells)))
             if len(rows) > MAX_IMPORT_ROW_COUNT:
                 site_list.add_error(ImportErrorCode.TOO_MANY_ROWS)
                 return []

@@ -13,7 +13,7 @@ from paraphe.sites.schemas import (
     SiteColumn,
     SiteRow,
 )
-from paraphe.sites.values import round_position
+from paraphe.sites.values import round_degrees
 
 SIRET = re.compile(r"[0-9]{14}")
 # The platform identifies a French company by its SIRET, never by its VAT number.
@@ -21,7 +21,9 @@ FOREIGN_VAT_NUMBER = re.compile(r"(?!FR)[A-Z]{2}(?=.*[0-9])[A-Z0-9]{2,18}")
 SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?E\+?[0-9]+", re.IGNORECASE)
 ZERO_FRACTION = re.compile(r"(?<=[0-9]{14})[.,]0+$")
 IDENTIFIER_SEPARATORS = re.compile(r"[\s.\-]")
-DEGREES = re.compile(r"(?P<number>[+-]?[0-9]{1,3}([.,][0-9]+)?)\s*°?\s*(?P<hemisphere>[NSEWO]?)")
+DEGREES = re.compile(
+    r"(?P<number>[+-]?[0-9]{1,3}([.,][0-9]+)?(E[+-][0-9]{1,2})?) ?°? ?(?P<hemisphere>[NSEWO]?)"
+)
 
 MAX_DEGREES = {SiteColumn.LATITUDE: 90, SiteColumn.LONGITUDE: 180}
 HEMISPHERE_SIGNS = {
@@ -50,8 +52,8 @@ def parse_row(cells: Mapping[str, str]) -> SiteRow:
 
 def parse_org_id(cell: str) -> str | None:
     """Return the SIRET or VAT number in `cell`; None when empty, as for a private individual."""
-    if not cell:
-        return None
+    if not cell or SIRET.fullmatch(cell):
+        return cell or None
     if SCIENTIFIC_NOTATION.fullmatch(cell):
         raise InvalidCellError(ImportErrorCode.SIRET_ROUNDED, SiteColumn.SIRET)
     org_id = IDENTIFIER_SEPARATORS.sub("", ZERO_FRACTION.sub("", cell)).upper()
@@ -63,7 +65,7 @@ def parse_org_id(cell: str) -> str | None:
 def parse_address(cells: Mapping[str, str]) -> str:
     """Return the address, completed from the postal code and city columns if it lacks them."""
     address = cells.get(SiteColumn.ADDRESS, "")
-    if not normalize_text(address):
+    if not any(map(str.isalnum, address)):
         raise InvalidCellError(ImportErrorCode.ADDRESS_MISSING, SiteColumn.ADDRESS)
     postal_code = cells.get(POSTAL_CODE, "")
     if postal_code.isdecimal() and not cells.get(SiteColumn.SIRET, "")[:2].isalpha():
@@ -89,7 +91,7 @@ def parse_position(cells: Mapping[str, str]) -> Position | None:
         raise InvalidCellError(ImportErrorCode.COORDINATE_INVALID, SiteColumn.LATITUDE)
     if is_in_mainland_france(latitude=longitude, longitude=latitude):
         raise InvalidCellError(ImportErrorCode.COORDINATES_SWAPPED, SiteColumn.LATITUDE)
-    return round_position(Position(latitude=latitude, longitude=longitude))
+    return Position(latitude=round_degrees(latitude), longitude=round_degrees(longitude))
 
 
 def parse_degrees(cell: str, column: SiteColumn) -> float:

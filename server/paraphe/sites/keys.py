@@ -1,9 +1,11 @@
 """The identity of a collection point."""
 
 import hashlib
+import re
 import unicodedata
 
 POINT_ID_LENGTH = 16
+NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 
 
 def normalize_text(text: str) -> str:
@@ -12,7 +14,7 @@ def normalize_text(text: str) -> str:
     decomposed = (
         unicodedata.normalize("NFKD", text).casefold().replace("œ", "oe").replace("æ", "ae")
     )
-    return "".join(filter(str.isalnum, decomposed))
+    return NON_ALPHANUMERIC.sub("", decomposed)
 
 
 def compute_point_id(org_id: str | None, address: str | None) -> str:

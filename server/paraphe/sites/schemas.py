@@ -4,7 +4,8 @@ from enum import StrEnum
 from uuid import UUID
 
 from flask_openapi import FileStorage
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, Field, field_validator
+from werkzeug import datastructures
 
 from paraphe.schemas import ApiModel, OrgId, Position, Timestamp
 
@@ -28,6 +29,14 @@ class SiteEdit(ApiModel):
 
 class SiteImportForm(BaseModel):
     file: FileStorage
+
+    @field_validator("file")
+    @classmethod
+    def check_file(cls, value: object) -> object:
+        # flask-openapi passes a text field through unchecked.
+        if not isinstance(value, datastructures.FileStorage):
+            raise ValueError("must be a file")
+        return value
 
 
 class SiteImportPath(ApiModel):

@@ -13,7 +13,7 @@ from paraphe.signatures.schemas import MeasuredPosition
 from paraphe.sites.keys import compute_point_id
 from paraphe.sites.models import Site
 from paraphe.sites.schemas import SiteEdit
-from paraphe.sites.values import clean_text, round_position
+from paraphe.sites.values import clean_text, round_degrees
 from paraphe.slips import Origin
 
 MAX_ACCURACY_METERS = 100
@@ -80,8 +80,8 @@ def lock_site(
 
 
 def set_position(site: Site, position: Position) -> None:
-    rounded = round_position(position)
-    site.latitude, site.longitude = rounded.latitude, rounded.longitude
+    site.latitude = round_degrees(position.latitude)
+    site.longitude = round_degrees(position.longitude)
 
 
 def is_latest(timestamp: datetime, stored_timestamp: datetime | None) -> bool:
