@@ -74,7 +74,6 @@ export function summarizeBatches(batches: readonly QueuedBatch[]): BatchSummary[
         id: payload.id,
         status: getBatchStatus(batch, slips),
         failure: batch.failure ?? conflict?.failure ?? null,
-        attemptCount: batch.attemptCount,
         pointId: payload.pointId,
         pointName: payload.pointName,
         contactPhone: batch.point.origin.contactPhone,

@@ -1,6 +1,7 @@
 import type { Slip, SlipStatus } from '@/api/types';
 
 import { getSlipState, listUnreflectedResults } from './batchState';
+import { indexById } from './collections';
 import { convertTonnesToGrams } from './quantities';
 import type { DropOff, QueuedBatch, RouteSlip } from './types';
 
@@ -16,14 +17,15 @@ export function getLegKey(slip: Slip): string {
   return `${slip.id}/${isAfterStorage ? 'after-storage' : slip.legIndex}`;
 }
 
-function createRouteSlip(slip: Slip): RouteSlip {
+export function createRouteSlip(slip: Slip): RouteSlip {
   return {
-    ...slip,
     placement: slip.stage === 'ON_BOARD' ? 'onBoard' : 'toCollect',
     syncState: 'synced',
     failure: null,
     batchId: null,
     dropOff: null,
+    // Last, because adding properties after a spread is ten times slower without a JIT.
+    ...slip,
   };
 }
 
@@ -46,11 +48,12 @@ export function getSignedSlip(batch: QueuedBatch, slip: Slip): RouteSlip {
   const details = payload.slipDetails[slip.id];
   const tonnes = payload.quantities[slip.id];
   return {
-    ...createRouteSlip(slip),
+    ...slip,
     ...getSyncFields(batch, slip.id),
     status: STATUSES_AFTER_STORAGE.includes(slip.status) ? 'RESENT' : 'SENT',
     stage: 'ON_BOARD',
     placement: 'onBoard',
+    dropOff: null,
     quantityGrams: tonnes === undefined ? slip.quantityGrams : convertTonnesToGrams(tonnes),
     quantityType: details?.quantityType ?? slip.quantityType,
     packaging: details?.packaging ?? slip.packaging,
@@ -108,11 +111,11 @@ function applyDropOffs(slips: RouteSlip[], dropOffs: readonly DropOff[]): RouteS
 
 /** Applies `batches`, which are in creation order, and `dropOffs` to the downloaded slips. */
 export function overlaySlips(
-  downloadedSlips: readonly Slip[],
+  downloadedSlips: readonly RouteSlip[],
   batches: readonly QueuedBatch[],
   dropOffs: readonly DropOff[],
 ): { slips: RouteSlip[]; refusedLoads: RouteSlip[] } {
-  const slipsById = new Map(downloadedSlips.map((slip) => [slip.id, createRouteSlip(slip)]));
+  const slipsById = indexById(downloadedSlips);
   const refusedLoads = batches.flatMap((batch) => {
     applyResults(slipsById, batch);
     return applyUnregisteredSignatures(slipsById, batch);

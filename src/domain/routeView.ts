@@ -2,7 +2,7 @@ import type { Position, Route } from '@/api/types';
 
 import { indexById, reuseUnchanged } from './collections';
 import { groupByFacility, listVehicleSlips } from './facilities';
-import { overlaySlips } from './overlay';
+import { createRouteSlip, overlaySlips } from './overlay';
 import { sumGrams } from './quantities';
 import { buildStops } from './stops';
 import type { DropOff, Facility, LocalSiteEdit, QueuedBatch, RouteSlip, Skip, Stop } from './types';
@@ -37,6 +37,8 @@ export interface OnBoardView {
 }
 
 export interface RouteView {
+  /** The route with no local action applied. It is converted once, not at each rebuild. */
+  downloaded: { route: Route | null; slips: RouteSlip[] };
   /** Includes the refused loads that the route no longer lists. */
   slipsById: ReadonlyMap<string, RouteSlip>;
   stops: Stop[];
@@ -57,6 +59,7 @@ const EMPTY_ON_BOARD_VIEW: OnBoardView = {
 };
 
 export const EMPTY_ROUTE_VIEW: RouteView = {
+  downloaded: { route: null, slips: [] },
   slipsById: new Map(),
   stops: [],
   onBoard: { vehicle: EMPTY_ON_BOARD_VIEW, company: EMPTY_ON_BOARD_VIEW },
@@ -101,13 +104,23 @@ function buildOnBoardViews(
   };
 }
 
+function convertRoute(
+  route: Route | null,
+  previous: RouteView['downloaded'],
+): RouteView['downloaded'] {
+  if (route === previous.route) return previous;
+  return { route, slips: reuseUnchanged(previous.slips, route?.slips.map(createRouteSlip) ?? []) };
+}
+
 /** Builds what the screens show. Slips, stops and facilities equal to `previous` ones are reused. */
 export function buildRouteView(sources: RouteSources, previous = EMPTY_ROUTE_VIEW): RouteView {
-  const overlay = overlaySlips(sources.route?.slips ?? [], sources.batches, sources.dropOffs);
+  const downloaded = convertRoute(sources.route, previous.downloaded);
+  const overlay = overlaySlips(downloaded.slips, sources.batches, sources.dropOffs);
   const slips = reuseUnchanged([...previous.slipsById.values()], overlay.slips);
   const stops = buildStops({ ...sources, points: sources.route?.points ?? [], slips });
   const onBoard = buildOnBoardViews(slips, overlay.refusedLoads, sources, previous.onBoard);
   return {
+    downloaded,
     slipsById: indexById([...onBoard.company.refusedLoads, ...slips]),
     stops: reuseUnchanged(previous.stops, stops),
     onBoard,

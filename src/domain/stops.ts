@@ -84,7 +84,10 @@ export function buildStops(sources: StopSources): Stop[] {
     );
     const unfinishedStatus = skip ? 'skipped' : 'open';
     return {
-      ...point,
+      id,
+      origin: point.origin,
+      position: point.position,
+      accessNote: point.accessNote,
       name: point.origin.siteName || point.origin.name,
       status: slips.length === 0 ? 'done' : unfinishedStatus,
       skipReason: skip && slips.length > 0 ? skip.reason : null,
@@ -111,13 +114,11 @@ export function applyStopOrder(stops: readonly Stop[], orderedIds: readonly stri
 export function summarizeDay(stops: readonly Stop[]): DaySummary {
   const stopsByStatus = groupBy(stops, ({ status }) => status);
   const openStops = stopsByStatus.get('open') ?? [];
-  const remainingSlips = openStops.flatMap(({ slips }) => slips);
   return {
     doneStopCount: stopsByStatus.get('done')?.length ?? 0,
     openStopCount: openStops.length,
     skippedStopCount: stopsByStatus.get('skipped')?.length ?? 0,
-    remainingSlipCount: remainingSlips.length,
-    remainingGrams: sumGrams(remainingSlips),
+    remainingGrams: sumGrams(openStops.flatMap(({ slips }) => slips)),
     collectedGrams: sumGrams(stops.flatMap(({ collectedSlips }) => collectedSlips)),
   };
 }

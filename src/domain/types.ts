@@ -88,7 +88,6 @@ export interface DaySummary {
   doneStopCount: number;
   openStopCount: number;
   skippedStopCount: number;
-  remainingSlipCount: number;
   remainingGrams: number;
   collectedGrams: number;
 }
@@ -166,7 +165,6 @@ export interface BatchSummary {
   id: string;
   status: BatchStatus;
   failure: BatchFailure | null;
-  attemptCount: number;
   pointId: string;
   pointName: string;
   contactPhone: string | null;

@@ -6,9 +6,9 @@ import { GRAMS_PER_TONNE } from './quantities';
 
 export const PRODUCER_CODE_LENGTH = 4;
 export const MAX_NAME_LENGTH = 250;
-export const MAX_PLATE_LENGTH = 12;
-export const MAX_NOTE_LENGTH = 500;
-export const MAX_PACKAGING_COUNT = 9999;
+const MAX_PLATE_LENGTH = 12;
+const MAX_NOTE_LENGTH = 500;
+const MAX_PACKAGING_COUNT = 9999;
 
 const MIN_PLATE_LENGTH = 4;
 const MAX_QUANTITY_GRAMS = 40 * GRAMS_PER_TONNE;

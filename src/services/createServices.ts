@@ -3,7 +3,7 @@ import { createLiveClient } from './api/liveClient';
 import { createDeviceServices } from './device/createDeviceServices';
 import type { Services } from './types';
 
-export function readApiUrl(): string {
+function readApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the URL of the Paraphe server');
   return apiUrl.replace(/\/$/, '');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPoint, buildSlip, PRODUCER_CODE } from '../../test/fakes/builders';
 import { settle } from '../../test/support/appProcess';

@@ -6,7 +6,7 @@ async function signWithPosition(position, beforeSubmit = async () => {}) {
   const slip = buildSlip();
   const app = await startApp({ slips: [slip] });
   app.device.location.position = position;
-  await app.actions.requestLocation();
+  await app.runtime.location.request();
   app.fillDraft([slip]);
   await settle();
   await beforeSubmit();

@@ -39,7 +39,8 @@ export async function startApp(options: PhoneOptions = {}) {
     getWorkspace: () => appProcess.runtime.session.requireWorkspace(),
     getView: () => app.getWorkspace().view.store.getState(),
     getSlip: (slip: Slip) => app.getView().slipsById.get(slip.id),
-    getBatches: () => appProcess.runtime.session.requireAccount().queue.store.getState().summaries,
+    getQueue: () => appProcess.runtime.session.requireAccount().queue.store.getState(),
+    getBatches: () => app.getQueue().summaries,
     getStatuses: () => app.getBatches().map(({ status }) => status),
     getProblems: () => appProcess.runtime.storageProblems.store.getState().problems,
     getStoredCodes: () =>

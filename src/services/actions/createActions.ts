@@ -16,7 +16,6 @@ export interface Actions
   dismissStorageProblems(): void;
   /** Also updates the position and retries the queue. Never rejects. */
   refreshRoute(): Promise<void>;
-  requestLocation: AppContext['location']['request'];
   measurePosition: AppContext['location']['measurePosition'];
 }
 
@@ -30,7 +29,6 @@ export function createActions(context: AppContext, session: Session): Actions {
     updatePreferences: (changes) => void context.preferences.record(() => changes),
     dismissStorageProblems: context.storageProblems.dismissAll,
     refreshRoute: () => synchronizeNow(context, session),
-    requestLocation: context.location.request,
     measurePosition: context.location.measurePosition,
   };
 }

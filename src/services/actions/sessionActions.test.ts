@@ -94,7 +94,7 @@ describe('token refresh', () => {
     const { app } = await startWithQueuedBatch();
     app.api.revokeSessions();
     await app.setOnline(true);
-    expect(app.getBatches()).toMatchObject([{ status: 'waiting', attemptCount: 0 }]);
+    expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
     await app.actions.signIn();
     await settle();
     expect(app.getStatuses()).toEqual(['sent']);

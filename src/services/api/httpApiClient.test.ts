@@ -108,14 +108,26 @@ describe('transport', () => {
     expect(await failure).toMatchObject({ code: 'TIMEOUT' });
     expect(fetchMock.mock.calls[0][0].signal.aborted).toBe(true);
   });
+});
 
-  it('reports the clock offset from the Date header', async () => {
+describe('the clock offset', () => {
+  async function collectOffsets(replyDurationMs) {
     jest.useFakeTimers({ now: Date.parse('2026-01-05T08:00:00Z') });
-    const headers = { Date: 'Mon, 05 Jan 2026 08:10:00 GMT' };
-    const { api } = createClient(() => createJsonResponse({ companies: [] }, 200, headers));
-    const listener = jest.fn();
-    api.subscribeToClockOffset(listener);
+    const { api } = createClient(() => {
+      jest.setSystemTime(Date.now() + replyDurationMs);
+      return createJsonResponse({ companies: [] }, 200, { Date: 'Mon, 05 Jan 2026 08:10:00 GMT' });
+    });
+    const offsets = [];
+    api.subscribeToClockOffset((offsetMs) => offsets.push(offsetMs));
     await api.getCompanies(CREDENTIALS);
-    expect(listener.mock.calls).toEqual([[600_000]]);
+    return offsets;
+  }
+
+  it('comes from the Date header', async () => {
+    expect(await collectOffsets(0)).toEqual([600_000]);
+  });
+
+  it('ignores a reply that the app read after a suspension', async () => {
+    expect(await collectOffsets(3_600_000)).toEqual([]);
   });
 });

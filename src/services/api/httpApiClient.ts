@@ -10,12 +10,15 @@ import {
   runHttpCall,
   type HttpCall,
   type HttpResult,
+  type TimedHttpResult,
 } from './httpTransport';
 import type { ApiClient, CompanyCredentials, Credentials } from './types';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 /** For requests that make many platform calls, or that carry a large body. */
 const LONG_TIMEOUT_MS = 90_000;
+/** After a slow download, or a suspension of the app, the Date header is no longer the time. */
+const MAX_CLOCK_SAMPLE_DURATION_MS = 4_000;
 
 function createHeaders({ accessToken, env }: Credentials): Record<string, string> {
   return { Authorization: `Bearer ${accessToken}`, 'X-Env': env };
@@ -35,9 +38,10 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
   const client = createClient<paths>({ baseUrl });
   const clockListeners = new Set<(offsetMs: number) => void>();
 
-  function reportClockOffset(response: Response): void {
+  function reportClockOffset({ response, durationMs }: TimedHttpResult<unknown>): void {
     const offsetMs = Date.parse(response.headers.get('Date') ?? '') - Date.now();
-    if (!Number.isNaN(offsetMs)) clockListeners.forEach((listener) => listener(offsetMs));
+    if (Number.isNaN(offsetMs) || durationMs > MAX_CLOCK_SAMPLE_DURATION_MS) return;
+    clockListeners.forEach((listener) => listener(offsetMs));
   }
 
   function readJson<Data>(result: HttpResult<Data>, expectedKey: keyof Data & string): Data {
@@ -52,7 +56,7 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
   ): Promise<Data> {
     const result = await runHttpCall(call, timeoutMs);
     const data = readJson(result, expectedKey);
-    reportClockOffset(result.response);
+    reportClockOffset(result);
     return data;
   }
 
@@ -93,11 +97,11 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       const headers = { ...createHeaders(credentials), 'If-None-Match': etag };
       const result = await runHttpCall(
         (signal) => client.GET('/route', { ...createOptions(credentials, signal), headers }),
-        LONG_TIMEOUT_MS,
+        etag === null ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
       );
       const { response } = result;
       const route = response.status === 304 ? null : readJson(result, 'slips');
-      reportClockOffset(response);
+      reportClockOffset(result);
       return route && { route, etag: response.headers.get('ETag') };
     },
 
@@ -126,7 +130,7 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       );
       const reply = result.data ?? result.error;
       if (!isReplyToBatch(reply, body.id)) throw createReplyError(result);
-      reportClockOffset(result.response);
+      reportClockOffset(result);
       return { reply, retryAfterMs: readRetryAfterMs(result.response) };
     },
 

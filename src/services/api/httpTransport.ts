@@ -9,13 +9,17 @@ export interface HttpResult<Data> {
   response: Response;
 }
 
+export interface TimedHttpResult<Data> extends HttpResult<Data> {
+  durationMs: number;
+}
+
 export type HttpCall<Data> = (signal: AbortSignal) => Promise<HttpResult<Data>>;
 
 export function hasKey(value: unknown, key: string): boolean {
   return typeof value === 'object' && value !== null && key in value;
 }
 
-export function isErrorReply(body: unknown): body is ErrorReply {
+function isErrorReply(body: unknown): body is ErrorReply {
   return hasKey(body, 'error') && hasKey(body, 'fields');
 }
 
@@ -40,22 +44,28 @@ export function createReplyError({ error, response }: HttpResult<unknown>): AppE
   });
 }
 
+function createTransportError(cause: unknown): AppError {
+  if (cause instanceof AppError) return cause;
+  if (cause instanceof SyntaxError) {
+    return new AppError('INVALID_REPLY', 'The reply body is not JSON', { cause });
+  }
+  return new AppError('NETWORK_UNREACHABLE', 'The request failed before a reply', { cause });
+}
+
 /** Runs `call`, body included, within `timeoutMs`. */
-export function runHttpCall<Data>(
+export async function runHttpCall<Data>(
   call: HttpCall<Data>,
   timeoutMs: number,
-): Promise<HttpResult<Data>> {
+): Promise<TimedHttpResult<Data>> {
   const controller = new AbortController();
-  const result = call(controller.signal).catch((cause: unknown) => {
-    if (cause instanceof SyntaxError) {
-      throw new AppError('INVALID_REPLY', 'The reply body is not JSON', { cause });
-    }
-    throw new AppError('NETWORK_UNREACHABLE', 'The request failed before a reply', { cause });
-  });
-  return raceTimeout(result, timeoutMs, () => {
-    throw new AppError('TIMEOUT', `No complete reply within ${timeoutMs} ms`);
-  }).catch((error: unknown) => {
+  const startTime = Date.now();
+  try {
+    const result = await raceTimeout(call(controller.signal), timeoutMs, () => {
+      throw new AppError('TIMEOUT', `No complete reply within ${timeoutMs} ms`);
+    });
+    return { ...result, durationMs: Date.now() - startTime };
+  } catch (error) {
     controller.abort();
-    throw error;
-  });
+    throw createTransportError(error);
+  }
 }

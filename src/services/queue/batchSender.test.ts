@@ -106,7 +106,7 @@ describe('sending', () => {
     await app.restart();
     await settle(TOTAL_BACKOFF_MS);
     expect(app.getSession().status).toBe('ready');
-    expect(app.getBatches()).toMatchObject([{ status: 'waiting', attemptCount: 0 }]);
+    expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
 
     app.device.secureStorage.readError = null;
     await settle(30_000);
@@ -156,7 +156,7 @@ describe('retries', () => {
     await app.setOnline(false);
     await app.sign(slips);
     await settle(2 * TOTAL_BACKOFF_MS);
-    expect(app.getBatches()).toMatchObject([{ status: 'waiting', attemptCount: 0 }]);
+    expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
   });
 
   it('waits for Retry-After when it is longer than the backoff', async () => {

@@ -22,9 +22,9 @@ describe('PDF synchronization', () => {
     const points = [15, 2].map((distanceKm) => buildPoint({ name: `P${distanceKm}`, distanceKm }));
     const [far, near] = points.map((point) => buildSlip({ point }));
     const onBoard = buildOnBoardSlip();
-    const app = await refreshWithNewSlips([far, near, onBoard], async ({ api, actions }) => {
+    const app = await refreshWithNewSlips([far, near, onBoard], async ({ api, runtime }) => {
       api.points = points;
-      await actions.requestLocation();
+      await runtime.location.request();
     });
     expect(app.api.downloadedSlipIds).toEqual([onBoard.id, near.id, far.id]);
   });
