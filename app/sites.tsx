@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ImportErrors } from '@/components/siteImport/ImportErrors';
 import { ImportGuide } from '@/components/siteImport/ImportGuide';
