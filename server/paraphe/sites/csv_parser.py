@@ -8,14 +8,13 @@ from dataclasses import dataclass, field
 import charset_normalizer
 
 from paraphe.sites.csv_header import Header, drop_trailing_empty_cells, find_header
-from paraphe.sites.csv_rows import InvalidCellError, parse_row
+from paraphe.sites.csv_rows import InvalidCellError, ParsedSite, parse_row
 from paraphe.sites.keys import compute_point_id
 from paraphe.sites.schemas import (
     MAX_IMPORT_ROW_COUNT,
     ImportErrorCode,
     SiteColumn,
     SiteImportError,
-    SiteRow,
 )
 from paraphe.sites.values import clean_text
 from paraphe.spreadsheets import unescape_text
@@ -31,7 +30,7 @@ MAX_ERROR_VALUE_LENGTH = 100
 
 @dataclass
 class SiteList:
-    rows_by_point_id: dict[str, SiteRow] = field(default_factory=dict)
+    rows_by_point_id: dict[str, ParsedSite] = field(default_factory=dict)
     errors: list[SiteImportError] = field(default_factory=list)
 
     def add_error(
@@ -125,7 +124,7 @@ def add_row(site_list: SiteList, header: Header, row_number: int, cells: list[st
     first_row = site_list.rows_by_point_id.setdefault(
         compute_point_id(row.org_id, row.address), row
     )
-    if (first_row.position, first_row.access_note) != (row.position, row.access_note):
+    if (first_row.coordinates, first_row.access_note) != (row.coordinates, row.access_note):
         site_list.add_error(
             ImportErrorCode.SITE_DUPLICATED, row_number, SiteColumn.ADDRESS, row.address
         )

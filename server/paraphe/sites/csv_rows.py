@@ -1,9 +1,9 @@
-"""Converts the cells of one row of a site list into a `SiteRow`."""
+"""Converts the cells of one row of a site list into a `ParsedSite`."""
 
 import re
 from collections.abc import Mapping
+from typing import NamedTuple
 
-from paraphe.schemas import Position
 from paraphe.sites.csv_header import CITY, POSTAL_CODE
 from paraphe.sites.keys import normalize_text
 from paraphe.sites.schemas import (
@@ -11,7 +11,6 @@ from paraphe.sites.schemas import (
     MAX_NOTE_LENGTH,
     ImportErrorCode,
     SiteColumn,
-    SiteRow,
 )
 from paraphe.sites.values import round_degrees
 
@@ -32,6 +31,16 @@ HEMISPHERE_SIGNS = {
 }
 
 
+class ParsedSite(NamedTuple):
+    """A plain tuple, since building API models would take most of a large import's time."""
+
+    org_id: str | None
+    address: str
+    # Latitude, then longitude.
+    coordinates: tuple[float, float] | None
+    access_note: str | None
+
+
 class InvalidCellError(Exception):
     def __init__(self, code: ImportErrorCode, column: SiteColumn) -> None:
         super().__init__(f"{code} in column {column}")
@@ -39,15 +48,15 @@ class InvalidCellError(Exception):
         self.column = column
 
 
-def parse_row(cells: Mapping[str, str]) -> SiteRow:
+def parse_row(cells: Mapping[str, str]) -> ParsedSite:
     """Return the site that `cells` describe. Raise InvalidCellError for the first invalid cell."""
     org_id = parse_org_id(cells.get(SiteColumn.SIRET, ""))
     address = parse_address(cells)
-    position = parse_position(cells)
+    coordinates = parse_coordinates(cells)
     note = cells.get(SiteColumn.NOTE, "")
     if len(note) > MAX_NOTE_LENGTH:
         raise InvalidCellError(ImportErrorCode.TEXT_TOO_LONG, SiteColumn.NOTE)
-    return SiteRow(org_id=org_id, address=address, position=position, access_note=note or None)
+    return ParsedSite(org_id, address, coordinates, note or None)
 
 
 def parse_org_id(cell: str) -> str | None:
@@ -79,7 +88,7 @@ def parse_address(cells: Mapping[str, str]) -> str:
     return address
 
 
-def parse_position(cells: Mapping[str, str]) -> Position | None:
+def parse_coordinates(cells: Mapping[str, str]) -> tuple[float, float] | None:
     latitude_cell = cells.get(SiteColumn.LATITUDE, "")
     longitude_cell = cells.get(SiteColumn.LONGITUDE, "")
     if not latitude_cell and not longitude_cell:
@@ -91,7 +100,7 @@ def parse_position(cells: Mapping[str, str]) -> Position | None:
         raise InvalidCellError(ImportErrorCode.COORDINATE_INVALID, SiteColumn.LATITUDE)
     if is_in_mainland_france(latitude=longitude, longitude=latitude):
         raise InvalidCellError(ImportErrorCode.COORDINATES_SWAPPED, SiteColumn.LATITUDE)
-    return Position(latitude=round_degrees(latitude), longitude=round_degrees(longitude))
+    return round_degrees(latitude), round_degrees(longitude)
 
 
 def parse_degrees(cell: str, column: SiteColumn) -> float:

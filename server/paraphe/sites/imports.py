@@ -12,7 +12,9 @@ from paraphe.companies.memberships import Membership
 from paraphe.error_codes import ErrorCode
 from paraphe.errors import ApiError
 from paraphe.extensions import db
+from paraphe.schemas import Position
 from paraphe.sites.csv_parser import parse_site_list
+from paraphe.sites.csv_rows import ParsedSite
 from paraphe.sites.models import Site, SiteImport
 from paraphe.sites.schemas import MAX_IMPORT_BYTES, SiteImportCounts, SiteImportPreview, SiteRow
 from paraphe.sites.store import select_sites
@@ -33,9 +35,21 @@ def preview_import(membership: Membership, upload: FileStorage) -> SiteImportPre
     return SiteImportPreview(
         **dict(counts),
         import_id=None if site_list.errors else create_import(membership, upload),
-        sample_rows=list(islice(site_list.rows_by_point_id.values(), SAMPLE_ROW_COUNT)),
+        sample_rows=[
+            build_sample_row(row)
+            for row in islice(site_list.rows_by_point_id.values(), SAMPLE_ROW_COUNT)
+        ],
         error_count=len(site_list.errors),
         errors=site_list.errors[:MAX_REPORTED_ERROR_COUNT],
+    )
+
+
+def build_sample_row(row: ParsedSite) -> SiteRow:
+    position = None
+    if row.coordinates is not None:
+        position = Position(latitude=row.coordinates[0], longitude=row.coordinates[1])
+    return SiteRow(
+        org_id=row.org_id, address=row.address, position=position, access_note=row.access_note
     )
 
 
@@ -86,17 +100,24 @@ def confirm_import(membership: Membership, import_id: UUID) -> SiteImportCounts:
 
 
 def compute_changes(
-    membership: Membership, rows_by_point_id: dict[str, SiteRow]
-) -> tuple[dict[str, SiteRow], SiteImportCounts]:
+    membership: Membership, rows_by_point_id: dict[str, ParsedSite]
+) -> tuple[dict[str, ParsedSite], SiteImportCounts]:
     """Return the rows that change a site, each reduced to the values that differ, and counts."""
-    query = select_sites(membership.environment, membership.org_id)
-    sites = {site.point_id: site for site in db.session.scalars(query)}
+    query = select_sites(membership.environment, membership.org_id).with_only_columns(
+        Site.point_id, Site.latitude, Site.longitude, Site.access_note
+    )
+    stored_values = {
+        point_id: ((latitude, longitude), note)
+        for point_id, latitude, longitude, note in db.session.execute(query)
+    }
     changes = {}
     for point_id, row in rows_by_point_id.items():
-        change = drop_stored_values(row, sites[point_id]) if point_id in sites else row
-        if change.position is not None or change.access_note is not None:
-            changes[point_id] = change
-    updated_count = len(changes.keys() & sites.keys())
+        stored_coordinates, stored_note = stored_values.get(point_id, (None, None))
+        coordinates = None if row.coordinates == stored_coordinates else row.coordinates
+        note = None if row.access_note == stored_note else row.access_note
+        if coordinates is not None or note is not None:
+            changes[point_id] = ParsedSite(row.org_id, row.address, coordinates, note)
+    updated_count = len(changes.keys() & stored_values.keys())
     return changes, SiteImportCounts(
         created_count=len(changes) - updated_count,
         updated_count=updated_count,
@@ -104,16 +125,7 @@ def compute_changes(
     )
 
 
-def drop_stored_values(row: SiteRow, site: Site) -> SiteRow:
-    return SiteRow(
-        org_id=row.org_id,
-        address=row.address,
-        position=None if row.position == site.position else row.position,
-        access_note=None if row.access_note == site.access_note else row.access_note,
-    )
-
-
-def write_changes(membership: Membership, changes: dict[str, SiteRow]) -> None:
+def write_changes(membership: Membership, changes: dict[str, ParsedSite]) -> None:
     """Insert or update one site per entry of `changes`. A None value keeps the stored one."""
     now = get_current_time()
     values = [
@@ -123,9 +135,9 @@ def write_changes(membership: Membership, changes: dict[str, SiteRow]) -> None:
             "point_id": point_id,
             "origin_org_id": row.org_id,
             "address": row.address,
-            "latitude": row.position.latitude if row.position else None,
-            "longitude": row.position.longitude if row.position else None,
-            "position_edited_at": now if row.position else None,
+            "latitude": row.coordinates[0] if row.coordinates else None,
+            "longitude": row.coordinates[1] if row.coordinates else None,
+            "position_edited_at": now if row.coordinates else None,
             "access_note": row.access_note,
             "note_edited_at": now if row.access_note else None,
         }

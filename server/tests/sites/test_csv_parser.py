@@ -3,17 +3,17 @@ import zipfile
 
 import pytest
 
-from paraphe.schemas import Position
 from paraphe.sites.csv_parser import parse_site_list
-from paraphe.sites.schemas import MAX_IMPORT_ROW_COUNT, SiteRow
+from paraphe.sites.csv_rows import ParsedSite
+from paraphe.sites.schemas import MAX_IMPORT_ROW_COUNT
 from tests.sites.site_requests import build_csv
 
 HEADER = "SIRET;Adresse;Latitude;Longitude;Note"
 ROW = "01234567800012;8 allée de l’Écluse 01000 Bourg;47,2;-1,55;Entrée côté forêt"
-SITE = SiteRow(
+SITE = ParsedSite(
     org_id="01234567800012",
     address="8 allée de l’Écluse 01000 Bourg",
-    position=Position(latitude=47.2, longitude=-1.55),
+    coordinates=(47.2, -1.55),
     access_note="Entrée côté forêt",
 )
 
@@ -72,7 +72,7 @@ def test_legacy_encoding_is_refused_rather_than_misread(encoding):
 def test_note_column_is_optional():
     [row] = parse_rows(b"longitude,latitude,address,siret\n2.6,48.5,1 rue Neuve,BE 0999.000.001")
 
-    assert (row.org_id, row.position.latitude, row.access_note) == ("BE0999000001", 48.5, None)
+    assert (row.org_id, row.coordinates, row.access_note) == ("BE0999000001", (48.5, 2.6), None)
 
 
 @pytest.mark.parametrize(
