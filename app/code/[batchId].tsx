@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { CodeScreen, type CodeSignature } from '@/components/signing/CodeScreen';
 import { SlipsPreview } from '@/components/signing/SlipsPreview';
-import { useIsShortWindow } from '@/components/signing/useIsShortWindow';
+import { useCodeLayout } from '@/components/signing/useCodeLayout';
 import { EmptyState, IconLine, Screen, SkeletonList } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { useActions } from '@/hooks/useActions';
@@ -15,7 +15,7 @@ export default function CodeRetryScreen(): ReactElement {
   const { batchId } = useLocalSearchParams<{ batchId: string }>();
   const { resubmitCode } = useActions();
   const batch = useBatch(batchId);
-  const isShort = useIsShortWindow();
+  const { isCompact } = useCodeLayout(Boolean(batch?.ecoOrganisme));
   const resubmission = useMutation({
     mutationFn: (signature: CodeSignature) => resubmitCode(batchId, signature),
     onSuccess: (newBatchId) => router.replace(`/pickup/${newBatchId}`),
@@ -53,7 +53,7 @@ export default function CodeRetryScreen(): ReactElement {
     >
       <SlipsPreview
         slips={batch.slips.filter(({ state }) => state === 'refused').map(({ slip }) => slip)}
-        isCompact={isShort}
+        isCompact={isCompact}
       />
       {batch.producerSignerName !== null && (
         <IconLine icon="person-outline" text={batch.producerSignerName} />

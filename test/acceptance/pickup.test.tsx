@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
@@ -64,6 +65,29 @@ describe('online', () => {
     await returnToRoute();
 
     expect(screen.getByText('Done today')).toBeOnTheScreen();
+  });
+
+  it('leaves no signing screen in the history', async () => {
+    await renderReview([buildSlip()]);
+
+    await signPickup();
+    await returnToRoute();
+
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('returns to the stop for the slips that remain', async () => {
+    const slips = buildSlips(2);
+    await renderStop(slips);
+    fireEvent.press(getSlipCheckbox(slips[0]!));
+    await pressButton('Sign selected (1)');
+    await signAsProducer();
+    await signPickup();
+
+    await pressButton('Sign other slips here');
+
+    expect(getSlipCheckbox(slips[1]!)).not.toBeChecked();
+    expect(screen.getByText('Collected today')).toBeOnTheScreen();
   });
 
   it('does not say "sent" while the server has not answered', async () => {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSlip, buildSlips, PRODUCER_CODE } from '../fakes/builders';
+import { seedPickup } from '../fakes/seedPickup';
 import { pressButton } from '../support/interactions';
 import {
   enterQuantity,
@@ -28,7 +29,7 @@ async function pressSystemBack() {
 }
 
 describe('the code', () => {
-  it('names the company whose code is wanted', async () => {
+  it('names the company whose code is expected', async () => {
     const codeHolder = { orgId: '1', name: 'Stockage du Val' };
     await renderProducerSignature([buildSlip({ codeHolder })]);
 
@@ -135,6 +136,18 @@ describe('the signer', () => {
     await pressButton('Confirm');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter a first and last name/);
+  });
+
+  it('can pick a name that signed at this site before', async () => {
+    const slips = buildSlips(2);
+    await renderStop(slips, { prepare: (phone) => seedPickup(phone, slips.slice(0, 1)) });
+    await startSigningAll();
+    fireEvent(screen.getByLabelText('Your name'), 'focus');
+    fireEvent.changeText(screen.getByLabelText('Your name'), '');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Alex Roux' }));
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex Roux');
   });
 
   it('can read every slip before signing', async () => {

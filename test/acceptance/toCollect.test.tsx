@@ -75,6 +75,19 @@ describe('order of the stops', () => {
   });
 });
 
+describe('a long route', () => {
+  it('mounts only part of a long list', async () => {
+    const slips = Array.from({ length: 200 }, (_, index) =>
+      buildSlip({ point: buildPoint({ name: `Atelier ${index}` }) }),
+    );
+
+    await renderApp({ slips });
+
+    expect(screen.getByText('200')).toBeOnTheScreen();
+    expect(listStopNames().length).toBeLessThan(30);
+  });
+});
+
 describe('totals', () => {
   it.each([
     ['en', '2 slips · 0.3 t'],

@@ -56,7 +56,7 @@ test('point, done', async ({ page, launch, capture, t }) => {
   await signAll(page, t);
   await pressButton(page, t.common.done);
   await page.getByRole('button', { name: POINTS.garage.origin.name }).click();
-  await page.getByText(t.point.collected).waitFor();
+  await page.getByText(t.point.collected).last().waitFor();
   await capture('point-done');
 });
 

@@ -11,6 +11,7 @@ import {
   pressButton,
   pressKeys,
   signAll,
+  signAsProducer,
 } from './signingSteps';
 
 function pressFirstField(page: Page, labelPrefix: string) {
@@ -42,6 +43,19 @@ test('producer signature, offline in training', async ({ page, launch, capture, 
   await pressKeys(page, '235');
   await page.getByText(t.signing.codeMismatch).waitFor();
   await capture('producer-code-mismatch');
+});
+
+test('producer signature, known signer', async ({ page, launch, capture, t }) => {
+  await openGarage(launch);
+  await page.getByText(WASTES.solvents.wasteLabel).click();
+  await pressButton(page, t.point.signSelected(1));
+  await signAsProducer(page, t);
+  await pressButton(page, t.review.sign);
+  await pressButton(page, t.outcome.signRemaining);
+  await openProducerSignature(page, t);
+  await page.getByRole('textbox').click();
+  await page.getByRole('radio').waitFor();
+  await capture('producer-recent-signers');
 });
 
 test('producer signature, eco-organisme', async ({ page, launch, capture, t }) => {

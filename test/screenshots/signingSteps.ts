@@ -24,12 +24,16 @@ export async function openProducerSignature(page: Page, t: Translations) {
   await pressButton(page, /\(\d+\)$/);
 }
 
-export async function openReview(page: Page, t: Translations, keys = PRODUCER_CODE) {
-  await openProducerSignature(page, t);
+export async function signAsProducer(page: Page, t: Translations, keys = PRODUCER_CODE) {
   await page.getByRole('textbox', { name: t.signing.signerName }).fill('Alex Roux');
   await pressKeys(page, keys);
   await pressButton(page, t.common.confirm);
   await page.getByText(t.review.title).waitFor();
+}
+
+export async function openReview(page: Page, t: Translations, keys = PRODUCER_CODE) {
+  await openProducerSignature(page, t);
+  await signAsProducer(page, t, keys);
 }
 
 export async function signAll(page: Page, t: Translations, keys = PRODUCER_CODE) {

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
-import { getToneColors, radii, type Tone } from '@/theme';
+import { getToneColors, radii, toneTokens, type Tone } from '@/theme';
 
 interface OutcomeBadgeProps {
   /** Null shows a spinner. */
@@ -11,18 +11,30 @@ interface OutcomeBadgeProps {
   tone: Tone;
 }
 
-/** A solid disc in a tinted ring, readable at arm's length. */
+/** A disc readable at arm's length: solid for the register's answer, outlined until then. */
 export function OutcomeBadge({ icon, tone }: OutcomeBadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, tint } = getToneColors(colors, tone);
 
+  const isFinal = tone === 'synced' || tone === 'failed';
+
   return (
     <View style={[styles.ring, { backgroundColor: tint }]}>
-      <View style={[styles.disc, { backgroundColor: foreground }]}>
+      <View
+        style={[
+          styles.disc,
+          { borderColor: foreground },
+          isFinal && { backgroundColor: foreground },
+        ]}
+      >
         {icon ? (
-          <Icon name={icon} size={48} color="background" />
+          <Icon
+            name={icon}
+            size={48}
+            color={isFinal ? 'background' : toneTokens[tone].foreground}
+          />
         ) : (
-          <ActivityIndicator size="large" color={colors.background} />
+          <ActivityIndicator size="large" color={foreground} />
         )}
       </View>
     </View>
@@ -34,6 +46,7 @@ const styles = StyleSheet.create({
   disc: {
     width: 84,
     height: 84,
+    borderWidth: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 
+import { useStackOptions } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSession } from '@/hooks/useSession';
 
 /** When a guard removes the last open screen, the first allowed screen below takes its place. */
 export function RootStack(): ReactElement {
   const { colors } = useTheme();
+  const screenOptions = useStackOptions();
   const { status, company } = useSession();
   // An expired session keeps its company, so that it does not interrupt an inspection or a pickup.
   const hasCompany = company !== null;
@@ -17,13 +19,7 @@ export function RootStack(): ReactElement {
   }, [colors.background]);
 
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: 'slide_from_right',
-        contentStyle: { backgroundColor: colors.background },
-      }}
-    >
+    <Stack screenOptions={screenOptions}>
       <Stack.Protected guard={hasCompany}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="point/[id]" />

@@ -17,7 +17,7 @@ import { spacing } from '@/theme';
 
 import { CodePad } from './CodePad';
 import { useCodeEntry } from './useCodeEntry';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useCodeLayout } from './useCodeLayout';
 
 export interface CodeSignature {
   code: string;
@@ -26,6 +26,7 @@ export interface CodeSignature {
 
 interface CodeScreenProps {
   title: string;
+  subtitle?: string;
   codeHolder: Party;
   ecoOrganisme: Party | null;
   isEcoOrganismeInitial: boolean;
@@ -40,6 +41,7 @@ interface CodeScreenProps {
 /** The screen on which a producer types their code, the first time or after a refusal. */
 export function CodeScreen({
   title,
+  subtitle,
   codeHolder,
   ecoOrganisme,
   isEcoOrganismeInitial,
@@ -51,8 +53,7 @@ export function CodeScreen({
 }: CodeScreenProps): ReactElement {
   const { t } = useI18n();
   const entry = useCodeEntry();
-  // A short window has no room for a button under the keypad, so Confirm becomes one of its keys.
-  const isShort = useIsShortWindow();
+  const { hasFooter } = useCodeLayout(ecoOrganisme !== null);
   const [owner, setOwner] = useState(isEcoOrganismeInitial ? 'ecoOrganisme' : 'producer');
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const signingEcoOrganisme = owner === 'ecoOrganisme' ? ecoOrganisme : null;
@@ -66,6 +67,7 @@ export function CodeScreen({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       isScrollable={false}
       headerActions={
         <IconButton
@@ -75,7 +77,7 @@ export function CodeScreen({
         />
       }
       footer={
-        !isShort && (
+        hasFooter && (
           <ActionButton
             size="lg"
             icon="checkmark"
@@ -109,7 +111,7 @@ export function CodeScreen({
         <CodePad
           entry={entry}
           holderName={(signingEcoOrganisme ?? codeHolder).name}
-          onConfirm={isShort ? confirm : undefined}
+          onConfirm={hasFooter ? undefined : confirm}
         />
       </ScrollView>
       {isHelpOpen && (

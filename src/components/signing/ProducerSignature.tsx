@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 
 import { CodeScreen, type CodeSignature } from './CodeScreen';
 import { SlipsPreview } from './SlipsPreview';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useCodeLayout } from './useCodeLayout';
 
 interface ProducerSignatureProps {
   draft: SigningDraft;
@@ -26,7 +26,7 @@ interface ProducerSignatureProps {
 export function ProducerSignature({ draft, codeHolder }: ProducerSignatureProps): ReactElement {
   const { t } = useI18n();
   const { setProducerSignature, clearProducerCode } = useActions();
-  const isShort = useIsShortWindow();
+  const { isCompact } = useCodeLayout(draft.ecoOrganisme !== null);
   const isSubmitted = useBatch(draft.batchId) !== null;
   const recentSigners = useRecentSigners(draft.stop.id);
   const scrollRef = useRef<ScrollView>(null);
@@ -58,18 +58,17 @@ export function ProducerSignature({ draft, codeHolder }: ProducerSignatureProps)
   return (
     <CodeScreen
       title={t.signing.title}
+      subtitle={isCompact ? t.signing.greeting : undefined}
       codeHolder={codeHolder}
       ecoOrganisme={draft.ecoOrganisme}
       isEcoOrganismeInitial={false}
       scrollRef={scrollRef}
       onConfirm={confirm}
     >
-      <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
-        {t.signing.greeting}
-      </AppText>
-      <View style={isShort ? styles.shortLayout : styles.tallLayout}>
-        <SlipsPreview slips={slips} isCompact={isShort} />
-        <View style={isShort && styles.shortName}>
+      {!isCompact && <AppText variant="title">{t.signing.greeting}</AppText>}
+      <View style={isCompact ? styles.compactLayout : styles.fullLayout}>
+        <SlipsPreview slips={slips} isCompact={isCompact} />
+        <View style={isCompact && styles.compactName}>
           <TextField
             label={t.signing.signerName}
             placeholder={t.signing.signerPlaceholder}
@@ -107,7 +106,7 @@ export function ProducerSignature({ draft, codeHolder }: ProducerSignatureProps)
 }
 
 const styles = StyleSheet.create({
-  tallLayout: { gap: 12 },
-  shortLayout: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  shortName: { flexGrow: 1, flexBasis: 180 },
+  fullLayout: { gap: 12 },
+  compactLayout: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  compactName: { flexGrow: 1, flexBasis: 180 },
 });

@@ -36,13 +36,13 @@ export function Dialog({ title, subtitle, onClose, footer, children }: DialogPro
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
+        aria-modal
+        onAccessibilityEscape={onClose}
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
         {isTraining ? <TrainingBanner /> : <View style={{ height: insets.top }} />}
         <View
-          aria-modal
-          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             {

@@ -33,3 +33,4 @@ export { TextField } from './TextField';
 export { Totals } from './Totals';
 export { Touchable } from './Touchable';
 export { TrainingBanner } from './TrainingBanner';
+export { useStackOptions } from './useStackOptions';
