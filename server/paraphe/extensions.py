@@ -37,5 +37,9 @@ login_manager = LoginManager()
 mail = Mail()
 compress = Compress()
 limiter = Limiter(
-    get_rate_limit_key, default_limits=[get_default_rate_limit], in_memory_fallback_enabled=True
+    get_rate_limit_key,
+    default_limits=[get_default_rate_limit],
+    in_memory_fallback_enabled=True,
+    # Of the requests that are waiting for Redis when it fails, only the first falls back to memory.
+    swallow_errors=True,
 )

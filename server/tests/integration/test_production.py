@@ -186,6 +186,16 @@ def test_logs_are_json_with_request_ids_and_without_secrets(stack, phone):
         assert secret not in log
 
 
+def test_simultaneous_requests_succeed_when_redis_stops_answering(stack, phone, cleanup):
+    os.kill(stack.redis.pid, signal.SIGSTOP)
+    cleanup.callback(os.kill, stack.redis.pid, signal.SIGCONT)
+
+    with ThreadPoolExecutor(6) as pool:
+        statuses = {response.status_code for response in pool.map(phone.api.get, ["/pickups"] * 6)}
+
+    assert statuses == {200}
+
+
 def test_signing_works_while_redis_does_not_answer(stack, phone, register, slip, cleanup):
     os.kill(stack.redis.pid, signal.SIGSTOP)
     cleanup.callback(os.kill, stack.redis.pid, signal.SIGCONT)
