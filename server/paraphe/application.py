@@ -93,6 +93,8 @@ def configure_extensions(app: Flask, settings: Settings) -> None:
             "max_overflow": 0,
             "pool_timeout": 10,
             "pool_pre_ping": True,
+            # The session has already committed or rolled back, so a reset is a wasted round trip.
+            "pool_reset_on_return": None,
             "hide_parameters": True,
             "connect_args": {"charset": "utf8mb4", "connect_timeout": 5, "read_timeout": 60},
         },

@@ -1,5 +1,6 @@
 """The production configuration, shared by the web and worker entries."""
 
+import gc
 from typing import Literal
 
 from pydantic import ValidationError
@@ -26,4 +27,7 @@ def create_production_app(async_mode: Literal["gevent", "threading"]) -> Applica
         async_mode=async_mode,
         send_mail=send_over_smtp,
     )
-    return create_app(settings, runtime)
+    app = create_app(settings, runtime)
+    # Otherwise each full collection scans every imported module, and stalls all requests meanwhile.
+    gc.freeze()
+    return app
