@@ -1,7 +1,7 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { dequal } from 'dequal/lite';
 
 export function isDeepEqual(left: unknown, right: unknown): boolean {
-  return replaceEqualDeep(left, right) === left;
+  return dequal(left, right);
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
