@@ -1,5 +1,7 @@
 """The stored form of a site's values, which survives an export and an import unchanged."""
 
+import unicodedata
+
 # About 11 cm, and few enough digits for Excel to save them all.
 COORDINATE_DECIMAL_PLACES = 6
 
@@ -9,5 +11,6 @@ def round_degrees(degrees: float) -> float:
 
 
 def clean_text(text: str) -> str:
-    """Return `text` with LF line breaks, and without NUL characters or surrounding whitespace."""
-    return "\n".join(text.replace("\0", "").splitlines()).strip()
+    """Return `text` in NFC with LF line breaks, without NUL or surrounding whitespace."""
+    composed = unicodedata.normalize("NFC", text.replace("\0", ""))
+    return "\n".join(composed.splitlines()).strip()

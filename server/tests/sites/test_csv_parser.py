@@ -1,4 +1,5 @@
 import io
+import unicodedata
 import zipfile
 
 import pytest
@@ -42,6 +43,7 @@ def test_excel_encodings_give_the_same_site(encoding):
         f"{HEADER}\n{ROW}".replace(";", "\t"),
         f"{HEADER}\n{ROW}".replace(",", ".").replace(";", ", "),
         f"{HEADER}\n{ROW}".replace(";", ",").replace("47,2,-1,55", '"47,2","-1,55"'),
+        unicodedata.normalize("NFD", f"{HEADER}\n{ROW}"),
         f"sep=;\n{HEADER}\n{ROW}",
         f'"Sites" de Melun, avec adresse;;;;\n;;;;\n{HEADER}\n\n{ROW}\n;;;;\n \n',
         f"N° Siret ; ADRESSE DU SITE;Lat.;Longitude (WGS 84);Note d’accès\n{ROW}",
