@@ -115,7 +115,21 @@ def test_life_cycle_lists_status_changes_newest_first(api, slip):
     assert logs == [{"status": "SIGNED_BY_PRODUCER"}, {"status": "SEALED"}]
 
 
-@pytest.mark.parametrize("family", ["bsdas", "bsffs", "bsdasris", "bsvhus", "bspaohs"])
+@pytest.mark.parametrize(("draft_filter", "expected_count"), [("", 1), ("isDraft: false", 3)])
+def test_anatomical_status_filter_applies_only_without_the_draft_filter(
+    api, register, carrier, draft_filter, expected_count
+):
+    builders.add_other_family_slip(register, carrier, "bspaohs")
+    builders.add_other_family_slip(register, carrier, "bspaohs", "RECEIVED")
+    builders.add_other_family_slip(register, carrier, "bspaohs", is_draft=True)
+    where = f"{{ status: {{ _in: [INITIAL, SENT] }} {draft_filter} }}"
+
+    data = api.get_data(f"{{ bspaohs(where: {where}) {{ totalCount }} }}")
+
+    assert data == {"bspaohs": {"totalCount": expected_count}}
+
+
+@pytest.mark.parametrize("family", ["bsdas", "bsffs", "bsdasris", "bsvhus"])
 def test_other_family_counts_the_matching_slips(api, register, carrier, family):
     builders.add_other_family_slip(register, carrier, family)
     builders.add_other_family_slip(register, carrier, family, "RECEIVED")

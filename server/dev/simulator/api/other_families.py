@@ -59,11 +59,20 @@ def list_family_slips(call: Call, arguments: Fields) -> Fields:
 def _matches_where(slip: OtherFamilySlip, where: Fields) -> bool:
     company = (where.get("transporter") or {}).get("company") or {}
     return (
-        where.get("isDraft") in (None, slip.is_draft)
-        and _matches_filter(slip.status, where.get("status") or {})
+        _matches_state(slip, where.get("isDraft"), where.get("status") or {})
         and _matches_filter(slip.carrier.siret, company.get("siret") or {})
         and _matches_filter(slip.carrier.vat_number, company.get("vatNumber") or {})
     )
+
+
+def _matches_state(slip: OtherFamilySlip, is_draft: bool | None, status_filter: Fields) -> bool:
+    status = slip.status
+    if slip.family == "bspaohs" and not is_draft:
+        # This family stores a draft as a status. Given both filters, the platform applies neither.
+        if is_draft is False and status_filter:
+            return True
+        status = "DRAFT" if slip.is_draft else status
+    return is_draft in (None, slip.is_draft) and _matches_filter(status, status_filter)
 
 
 def _matches_filter(value: str | None, conditions: Fields) -> bool:
