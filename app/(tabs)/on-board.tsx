@@ -21,7 +21,7 @@ export default function OnBoardScreen(): ReactElement {
       subtitle={plates.join(' · ') || t.onBoard.allVehicles}
       headerActions={
         <IconButton
-          icon="bus-outline"
+          icon="truck"
           label={plates.length > 0 ? t.pending.editVehicle : t.onBoard.setVehicle}
           onPress={() => router.push('/vehicle')}
         />

@@ -4,7 +4,7 @@ import { buildDestination, buildSlip, buildSlips } from '../fakes/builders';
 import { disconnect, openTab, pressAndSettle, renderUnsentPickup } from '../support/cargoSteps';
 import { renderApp, settleApp } from '../support/renderApp';
 
-const ALL_SENT = 'Everything has been sent';
+const EMPTY_QUEUE = 'Nothing waiting to be sent';
 
 describe('sync bar', () => {
   it('says that the phone is ready offline once every PDF is stored', async () => {
@@ -139,7 +139,7 @@ describe('conflicts', () => {
 
     await pressAndSettle('Understood');
 
-    expect(screen.getByText(ALL_SENT)).toBeOnTheScreen();
+    expect(screen.getByText(EMPTY_QUEUE)).toBeOnTheScreen();
   });
 });
 
@@ -170,7 +170,7 @@ describe('Pending actions', () => {
     await pressAndSettle('Try again');
 
     expect(app.api.getSlip(slip.id)?.status).toBe('SENT');
-    expect(screen.getByText(ALL_SENT)).toBeOnTheScreen();
+    expect(screen.getByText(EMPTY_QUEUE)).toBeOnTheScreen();
   });
 
   it('quotes the platform on an unknown refusal', async () => {
@@ -200,7 +200,7 @@ describe('Pending actions', () => {
     await pressAndSettle('Discard the pickup');
     await app.setOnline(true);
 
-    expect(screen.getByText(ALL_SENT)).toBeOnTheScreen();
+    expect(screen.getByText(EMPTY_QUEUE)).toBeOnTheScreen();
     expect(app.api.receivedBatches).toEqual([]);
   });
 });

@@ -195,7 +195,7 @@ describe('a phone that two drivers share', () => {
     expect(screen.getByText('1 unsent pickup on this phone')).toBeOnTheScreen();
     expect(screen.getByText(/First signed \d min ago/)).toBeOnTheScreen();
     await pressAndSettle(/Pending actions/);
-    expect(screen.getByRole('heading', { name: 'Everything has been sent' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Nothing waiting to be sent' })).toBeOnTheScreen();
   });
 
   it('sends the pickup when the first driver returns', async () => {

@@ -38,7 +38,7 @@ for (const [state, fault] of [
           api.failNext('getRoute', routeFault, 10);
         }, fault),
     });
-    await page.getByText(fault === 'stall' ? t.sync.refreshing : t.onBoard.loadFailed).waitFor();
+    await page.getByText(fault === 'stall' ? t.sync.refreshing : t.collect.unavailable).waitFor();
     await capture(`on-board-${state}`);
   });
 }

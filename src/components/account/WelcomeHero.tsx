@@ -6,6 +6,8 @@ import { AppText, ChipRow, StatusChip } from '@/components/ui';
 import { useI18n } from '@/contexts/LanguageContext';
 import { spacing } from '@/theme';
 
+import { SlipIllustration } from './SlipIllustration';
+
 interface WelcomeHeroProps {
   /** Leaves room for a notice on a small phone. */
   isCompact: boolean;
@@ -21,6 +23,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
         <Logo size={48} />
         <AppText variant="headline">{texts.appName}</AppText>
       </View>
+      <SlipIllustration />
       <View style={styles.pitch}>
         <AppText role="heading" variant={headlineVariant}>
           {texts.headlineStart}
@@ -50,7 +53,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, gap: spacing.md },
+  hero: { flexGrow: 1, gap: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  pitch: { gap: spacing.md, paddingBottom: spacing.sm },
 });

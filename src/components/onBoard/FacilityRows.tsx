@@ -30,7 +30,8 @@ export const FacilityHeader = memo(function FacilityHeader({
     >
       <FacilitySummary facility={facility} />
       <ActionButton
-        variant="tonal"
+        variant="outlined"
+        style={{ backgroundColor: colors.surfaceCard }}
         icon="download-outline"
         label={t.onBoard.dropOff}
         aria-label={`${t.onBoard.dropOff}, ${facility.destination.name}`}
@@ -67,7 +68,7 @@ export const FacilitySlip = memo(function FacilitySlip({
         <ChipRow>
           <SyncChip syncState={slip.syncState} />
           {arePlatesShown && slip.plates.length > 0 && (
-            <StatusChip tone="neutral" icon="bus-outline" label={slip.plates.join(' · ')} />
+            <StatusChip tone="neutral" icon="truck" label={slip.plates.join(' · ')} />
           )}
         </ChipRow>
       </SlipRow>

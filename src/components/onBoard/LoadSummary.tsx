@@ -28,7 +28,7 @@ export function LoadSummary(): ReactElement {
       return <LoadTotals slips={facilities.flatMap(({ slips }) => slips)} />;
     }
     if (!hasRoute && error) {
-      return <LoadFailure title={t.onBoard.loadFailed} errorCode={error} onRetry={refreshRoute} />;
+      return <LoadFailure title={t.collect.unavailable} errorCode={error} onRetry={refreshRoute} />;
     }
     if (!hasRoute) return <SkeletonList />;
     if (hasUnlistedLoad) return <Notice tone="neutral" message={t.onBoard.unsignedLoad} />;

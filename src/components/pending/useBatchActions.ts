@@ -72,7 +72,7 @@ export function useBatchActions(batch: BatchSummary): BatchActions {
       return [
         {
           label: t.pending.editVehicle,
-          icon: 'bus-outline',
+          icon: 'truck',
           onPress: () => router.push('/vehicle'),
         },
       ];

@@ -35,7 +35,7 @@ export function LoadSheetHeader({ slips }: LoadSheetHeaderProps): ReactElement |
           actions={[
             {
               label: t.onBoard.setVehicle,
-              icon: 'bus-outline',
+              icon: 'truck',
               onPress: () => router.push('/vehicle'),
             },
           ]}

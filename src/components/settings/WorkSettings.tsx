@@ -28,7 +28,7 @@ export function WorkSettings(): ReactElement {
           onPress={() => router.push('/change-company')}
         />
         <ListRow
-          icon="bus-outline"
+          icon="truck"
           title={t.vehicle.title}
           details={plates.join(' · ') || t.settings.noVehicle}
           onPress={() => router.push('/vehicle')}

@@ -16,7 +16,7 @@ export function summarizeSync({ sync }: Translations, status: SyncStatus): Statu
   if (pendingCount > 0) return { tone: 'pending', icon: 'time', label: pendingLabel };
   if (status.isRefreshing) return { tone: 'neutral', icon: 'sync', label: sync.refreshing };
   if (status.refreshedAt === null) {
-    return { tone: 'pending', icon: 'warning', label: sync.neverRefreshed };
+    return { tone: 'pending', icon: 'warning', label: sync.notStored };
   }
   if (status.isOnline && status.refreshError) {
     return { tone: 'pending', icon: 'warning', label: sync.refreshFailed };
@@ -29,6 +29,8 @@ export function summarizeSync({ sync }: Translations, status: SyncStatus): Statu
     const label = sync.pdfProgress(pdfs.storedCount, pdfs.totalCount);
     return { tone: 'brand', icon: 'arrow-down-circle', label };
   }
-  const label = sync.pdfsMissing(pdfs.totalCount - pdfs.storedCount);
+  // With no PDF missing, it is the route itself that the phone could not store.
+  const missingCount = pdfs.totalCount - pdfs.storedCount;
+  const label = missingCount > 0 ? sync.pdfsMissing(missingCount) : sync.notStored;
   return { tone: 'pending', icon: 'warning', label };
 }

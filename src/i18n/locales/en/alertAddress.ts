@@ -1,6 +1,6 @@
 export const alertAddress = {
   title: 'Email alerts',
-  summary: 'Tell the office when a signature fails',
+  summary: 'When a signature fails',
   introTitle: 'Know when a pickup needs attention',
   intro:
     'This address gets one email for each pickup that Trackdéchets refuses. It never contains a signature code.',

@@ -18,7 +18,6 @@ export const onBoard = {
   unsignedLoad:
     'No signed slip is on board. The load sheet lists the loads that still need a signature.',
   showStops: 'See what to collect',
-  loadFailed: 'The route is not on this phone yet',
   awaitingReception: 'Waiting for the facility’s reception',
   handedOverAt: (dateTime: string) => `Handed over ${dateTime}`,
   undoDropOff: 'Undo the drop-off',

@@ -2,7 +2,7 @@ import { pluralize } from './plural';
 
 export const pending = {
   title: 'Pending actions',
-  emptyTitle: 'Everything has been sent',
+  emptyTitle: 'Nothing waiting to be sent',
   emptyMessage: 'A pickup signed without network waits here until it reaches Trackdéchets.',
   statuses: {
     waiting: 'Saved on this phone',

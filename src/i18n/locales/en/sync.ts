@@ -6,7 +6,7 @@ export const sync = {
   refreshing: 'Refreshing…',
   refreshFailed: 'Refresh failed',
   stale: 'Route out of date',
-  neverRefreshed: 'Route not downloaded',
+  notStored: 'Route not stored',
   refreshedAt: (age: string) => `Updated ${age}`,
   pendingCount: (count: number) => `${count}\u00a0pending`,
   failedCount: (count: number) => `${count}\u00a0to fix`,
@@ -30,6 +30,6 @@ export const sync = {
     title: (count: number) =>
       `${pluralize(count, 'unsent pickup', 'unsent pickups')} on this phone`,
     oldest: (age: string) => `First signed ${age}.`,
-    message: 'Only the driver who signed can send, by signing in here.',
+    message: 'The same driver must sign in here to finish sending.',
   },
 };

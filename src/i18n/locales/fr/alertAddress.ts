@@ -2,7 +2,7 @@ import type { Translations } from '../en';
 
 export const alertAddress: Translations['alertAddress'] = {
   title: 'Alertes par e-mail',
-  summary: 'Prévenir le bureau si une signature échoue',
+  summary: 'Si une signature échoue',
   introTitle: 'Sachez quand un enlèvement bloque',
   intro:
     'Cette adresse reçoit un e-mail pour chaque enlèvement refusé par Trackdéchets. Il ne contient jamais de code de signature.',

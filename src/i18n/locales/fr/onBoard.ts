@@ -19,7 +19,6 @@ export const onBoard: Translations['onBoard'] = {
   unsignedLoad:
     'Aucun bordereau signé à bord. La fiche de chargement indique ce qui reste à signer.',
   showStops: 'Voir la tournée',
-  loadFailed: 'La tournée n’est pas encore sur ce téléphone',
   awaitingReception: 'En attente de réception par l’exutoire',
   handedOverAt: (dateTime) => `Déposé le ${dateTime}`,
   undoDropOff: 'Annuler le dépôt',

@@ -3,7 +3,7 @@ import { pluralize } from './plural';
 
 export const pending: Translations['pending'] = {
   title: 'Actions en attente',
-  emptyTitle: 'Tout est transmis',
+  emptyTitle: 'Rien à transmettre',
   emptyMessage: 'Un enlèvement signé sans réseau attend ici jusqu’à son arrivée sur Trackdéchets.',
   statuses: {
     waiting: 'Enregistré sur ce téléphone',

@@ -7,7 +7,7 @@ export const sync: Translations['sync'] = {
   refreshing: 'Actualisation…',
   refreshFailed: 'Échec de l’actualisation',
   stale: 'Tournée à actualiser',
-  neverRefreshed: 'Tournée non chargée',
+  notStored: 'Tournée non stockée',
   refreshedAt: (age) => `Actualisé ${age}`,
   pendingCount: (count) => `${count}\u00a0en attente`,
   failedCount: (count) => `${count}\u00a0à régler`,
