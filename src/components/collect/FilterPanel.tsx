@@ -46,7 +46,7 @@ export function FilterPanel({ filter, labels, onChange }: FilterPanelProps): Rea
             <ChoiceChip
               key={`${label.kind}:${label.value}`}
               label={label.value}
-              icon={label.kind === 'round' ? 'map-outline' : 'bus-outline'}
+              icon={label.kind === 'round' ? 'map-outline' : 'truck'}
               isSelected={label.kind === filter.label?.kind && label.value === filter.label.value}
               onPress={() => onChange({ ...filter, label })}
             />

@@ -10,7 +10,7 @@ const REASONS: { reason: SkipReason; icon: IconName }[] = [
   { reason: 'SITE_CLOSED', icon: 'lock-closed-outline' },
   { reason: 'WASTE_NOT_READY', icon: 'hourglass-outline' },
   { reason: 'NO_ACCESS', icon: 'remove-circle-outline' },
-  { reason: 'TRUCK_FULL', icon: 'cube-outline' },
+  { reason: 'TRUCK_FULL', icon: 'truck' },
   { reason: 'OTHER', icon: 'ellipsis-horizontal' },
 ];
 

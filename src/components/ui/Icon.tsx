@@ -4,7 +4,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+import { TruckIcon } from './TruckIcon';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'] | 'truck';
 
 interface IconProps {
   name: IconName;
@@ -15,5 +17,7 @@ interface IconProps {
 /** Decorative: the text or the label beside an icon carries its meaning. */
 export function Icon({ name, size = 24, color = 'foreground' }: IconProps): ReactElement {
   const { colors } = useTheme();
+
+  if (name === 'truck') return <TruckIcon size={size} color={colors[color]} />;
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

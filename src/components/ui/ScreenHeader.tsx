@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   titles: { flex: 1, paddingVertical: spacing.xs },
-  tabTitles: { paddingLeft: spacing.md - spacing.xs },
+  tabTitles: { paddingLeft: spacing.md - spacing.xs, paddingVertical: spacing.sm },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.target },
 });

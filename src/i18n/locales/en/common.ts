@@ -9,8 +9,6 @@ export const common = {
   retry: 'Try again',
   refresh: 'Refresh',
   done: 'Done',
-  undo: 'Undo',
-  edit: 'Edit',
   loading: 'Loading',
   training: 'TRAINING',
   trainingHint: 'Nothing here reaches the real register',

@@ -9,7 +9,7 @@ export const collect: Translations['collect'] = {
   tonnesCollected: 'collecté',
   nextStop: 'Prochain arrêt',
   openStop: 'Ouvrir cet arrêt',
-  sections: { open: 'Ensuite', skipped: 'Passés aujourd’hui', done: 'Faits aujourd’hui' },
+  sections: { open: 'Ensuite', skipped: 'Reportés', done: 'Faits aujourd’hui' },
   blockedCount: (count) => pluralize(count, 'bloqué', 'bloqués'),
   blockedSlips: (title, count) => `${title} (${pluralize(count, 'bordereau', 'bordereaux')})`,
   allDone: {

@@ -10,8 +10,6 @@ export const common: Translations['common'] = {
   retry: 'Réessayer',
   refresh: 'Actualiser',
   done: 'Terminé',
-  undo: 'Annuler',
-  edit: 'Modifier',
   loading: 'Chargement',
   training: 'FORMATION',
   trainingHint: 'Rien n’est transmis au vrai registre',

@@ -36,9 +36,9 @@ export const point: Translations['point'] = {
     message: 'Ses bordereaux ont été enlevés par un collègue ou modifiés sur Trackdéchets.',
   },
   skip: {
-    open: 'Passer',
-    title: 'Pourquoi passer cet arrêt aujourd’hui\u00a0?',
-    skipped: 'Passé pour aujourd’hui',
+    open: 'Reporter',
+    title: 'Pourquoi reporter cet arrêt\u00a0?',
+    skipped: 'Arrêt reporté',
     undo: 'Remettre dans la tournée',
     reasons: {
       SITE_CLOSED: 'Site fermé',
