@@ -2,15 +2,15 @@
 
 import csv
 import io
-import re
 from dataclasses import dataclass, field
 
-import charset_normalizer
+import chardet
 
 from paraphe.sites.csv_header import Header, drop_trailing_empty_cells, find_header
 from paraphe.sites.csv_rows import InvalidCellError, ParsedSite, parse_row
 from paraphe.sites.keys import compute_point_id
 from paraphe.sites.schemas import (
+    MAX_IMPORT_BYTES,
     MAX_IMPORT_ROW_COUNT,
     ImportErrorCode,
     SiteColumn,
@@ -19,11 +19,8 @@ from paraphe.sites.schemas import (
 from paraphe.sites.values import clean_text
 from paraphe.spreadsheets import unescape_text
 
-# Excel's "CSV UTF-8", "Unicode Text" and "CSV". With a second single-byte encoding to choose from,
-# short files are misread.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-# What the French accents of the Macintosh and MS-DOS encodings become in cp1252.
-MISREAD_ACCENTS = re.compile("[\u017d\u02c6\u2030\u0192\u201a\u0160\u2021]")
+# Excel's "CSV UTF-8", "Unicode Text", "CSV", "CSV (Macintosh)" and "CSV (MS-DOS)".
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252", "mac-roman", "cp850"]
 REQUIRED_COLUMNS = [SiteColumn.SIRET, SiteColumn.ADDRESS, SiteColumn.LATITUDE, SiteColumn.LONGITUDE]
 MAX_ERROR_VALUE_LENGTH = 100
 
@@ -49,11 +46,11 @@ class SiteList:
 def parse_site_list(content: bytes) -> SiteList:
     """Return the valid rows of the CSV file `content`, and its errors."""
     site_list = SiteList()
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded is None or not is_readable(decoded):
+    try:
+        text = decode_text(content)
+    except UnicodeError:
         site_list.add_error(ImportErrorCode.FILE_NOT_CSV)
         return site_list
-    text = str(decoded)
     if not text.strip():
         site_list.add_error(ImportErrorCode.FILE_EMPTY)
         return site_list
@@ -71,10 +68,11 @@ def parse_site_list(content: bytes) -> SiteList:
     return site_list
 
 
-def is_readable(decoded: charset_normalizer.CharsetMatch) -> bool:
-    text = str(decoded)
-    is_misread = decoded.encoding == "cp1252" and MISREAD_ACCENTS.search(text) is not None
-    return not is_misread and "\0" not in text
+def decode_text(content: bytes) -> str:
+    result = chardet.detect(content, include_encodings=ENCODINGS, max_bytes=MAX_IMPORT_BYTES)
+    if result["encoding"] is None:
+        raise UnicodeError("content is not text")
+    return content.decode(result["encoding"])
 
 
 def check_columns(site_list: SiteList, columns: list[str | None]) -> None:

@@ -16,7 +16,7 @@ from paraphe.sites.values import round_degrees
 
 SIRET = re.compile(r"[0-9]{14}")
 # The platform identifies a French company by its SIRET, never by its VAT number.
-FOREIGN_VAT_NUMBER = re.compile(r"(?!FR)[A-Z]{2}(?=.*[0-9])[A-Z0-9]{2,18}")
+FOREIGN_VAT_NUMBER = re.compile(r"(?!FR)[A-Z]{2}(?=.*[0-9])[A-Z0-9]{2,14}")
 SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?E\+?[0-9]+", re.IGNORECASE)
 ZERO_FRACTION = re.compile(r"(?<=[0-9]{14})[.,]0+$")
 IDENTIFIER_SEPARATORS = re.compile(r"[\s.\-]")

@@ -65,10 +65,19 @@ def test_file_as_people_save_it_gives_the_same_site(text):
 
 
 @pytest.mark.parametrize("encoding", ["mac_roman", "cp850"])
-def test_legacy_encoding_is_refused_rather_than_misread(encoding):
+def test_macintosh_and_ms_dos_files_keep_their_accents(encoding):
     content = f"{HEADER}\n;2 rue Coppée;48;2;Fermé à midi".encode(encoding)
 
-    assert list_errors(content) == [("FILE_NOT_CSV", None, None)]
+    [row] = parse_rows(content)
+
+    assert (row.address, row.access_note) == ("2 rue Coppée", "Fermé à midi")
+
+
+def test_first_accent_can_be_at_the_end_of_a_large_file():
+    plain_rows = [f";{number} rue Neuve 77000 Melun;48;2;" for number in range(10_000)]
+    content = "\r\n".join([HEADER, *plain_rows, ROW]).encode("cp1252")
+
+    assert parse_rows(content)[-1] == SITE
 
 
 def test_note_column_is_optional():
@@ -146,3 +155,7 @@ def test_workbook_is_not_a_csv_file():
         archive.writestr("xl/worksheets/sheet1.xml", f"{HEADER}\n{ROW}")
 
     assert list_errors(workbook.getvalue()) == [("FILE_NOT_CSV", None, None)]
+
+
+def test_siret_after_a_word_is_not_taken_for_a_vat_number():
+    assert list_errors(f"{HEADER}\nSiret {ROW}".encode()) == [("SIRET_INVALID", 2, "SIRET")]
