@@ -3,20 +3,19 @@
 A lease is a timestamp rather than a lock, so no database connection is held during the call.
 """
 
-import time
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, Update, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
+from paraphe.backoff import iterate_with_backoff
 from paraphe.clock import get_current_time
 from paraphe.extensions import db
 
 LEASE_DURATION = timedelta(seconds=20)
 # Longer than a lease, so that a waiting request takes over from a worker that died.
 WAIT_TIMEOUT_SECONDS = 25
-RETRY_INTERVAL_SECONDS = 0.05
 
 
 def is_lease_free(expires_at: InstrumentedAttribute[datetime | None]) -> ColumnElement[bool]:
@@ -34,9 +33,7 @@ def acquire_lease(statement: Update, expires_at: InstrumentedAttribute[datetime 
 
 
 def iterate_attempts() -> Iterator[None]:
-    """Yield at once, then at intervals until WAIT_TIMEOUT_SECONDS have passed."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
+    """Yield until WAIT_TIMEOUT_SECONDS have passed, and hold no connection between attempts."""
+    for _ in iterate_with_backoff(WAIT_TIMEOUT_SECONDS):
         yield
         db.session.commit()
-        time.sleep(RETRY_INTERVAL_SECONDS)

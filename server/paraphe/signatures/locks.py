@@ -1,7 +1,6 @@
 """Locks in MySQL, which hold across workers and without Redis."""
 
 import math
-import time
 from collections.abc import Collection
 from datetime import timedelta
 from uuid import uuid4
@@ -10,6 +9,7 @@ from sqlalchemy import Update, select, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.exc import OperationalError
 
+from paraphe.backoff import iterate_with_backoff
 from paraphe.clock import get_current_time
 from paraphe.extensions import db
 from paraphe.schemas import Environment
@@ -29,7 +29,6 @@ LEASE_DURATION = (
     + LEASE_MARGIN
 )
 MAX_WAIT_SECONDS = 5
-POLL_INTERVAL_SECONDS = 0.05
 BUSY_RETRY_AFTER_SECONDS = 5
 MYSQL_DEADLOCK_ERROR = 1213
 
@@ -76,11 +75,8 @@ class LockSet:
 
     def acquire(self, names: set[str]) -> None:
         """Take all of `names` or none, waiting briefly for a running attempt to end."""
-        deadline = time.monotonic() + MAX_WAIT_SECONDS
-        while not self.try_acquire(names):
-            if time.monotonic() >= deadline:
-                raise LockBusyError
-            time.sleep(POLL_INTERVAL_SECONDS)
+        if not any(self.try_acquire(names) for _ in iterate_with_backoff(MAX_WAIT_SECONDS)):
+            raise LockBusyError
         self.names |= names
 
     def try_acquire(self, names: set[str]) -> bool:
