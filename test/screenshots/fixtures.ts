@@ -69,7 +69,7 @@ function doubleTextSize(page: Page) {
 }
 
 export const test = base.extend<Fixtures>({
-  t: ({}, provide, { project }) => provide(createI18n(project.name as Language).t),
+  t: ({ locale }, provide) => provide(createI18n(locale === 'fr-FR' ? 'fr' : 'en').t),
 
   launch: ({ page }, provide, { project }) =>
     provide(async ({ initialUrl = '/', prepare, ...options } = {}) => {
