@@ -5,6 +5,7 @@ from flask_uploads import configure_uploads
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from paraphe import health
+from paraphe.admission import init_admission
 from paraphe.alerts import views as alert_views
 from paraphe.auth import views as auth_views
 from paraphe.auth.authentication import init_authentication
@@ -61,6 +62,7 @@ def create_app(settings: Settings, runtime: Runtime) -> Application:
     # Request hooks run in this order, and reply hooks in the reverse order.
     init_request_logging(app)
     compress.init_app(app)
+    init_admission(app)
     init_authentication(app)
     limiter.init_app(app)
     app.before_request(require_json_object)

@@ -44,6 +44,8 @@ def load_pdf(access: CarrierAccess, entry: RouteEntry, entries: list[RouteEntry]
     for _ in iterate_attempts():
         if content := db.session.scalar(query):
             return content
+        # A refusal is the common case during a backlog, so it must not cost a lease.
+        get_platform_client(access.environment).check_pdf_budget()
         if lease_pdf(access, entry):
             index = entries.index(entry)
             next_entries = lease_missing_pdfs(access, entries[index + 1 :] + entries[:index])

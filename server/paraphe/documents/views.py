@@ -1,7 +1,10 @@
 """Endpoints for one slip's PDF and inspection link."""
 
+import random
+
 from flask import Response
 
+from paraphe.admission import limit_concurrency
 from paraphe.companies.memberships import require_membership
 from paraphe.documents.pdfs import MAX_OWNERSHIP_AGE, load_pdf
 from paraphe.documents.schemas import InspectionLink, SlipPath
@@ -14,8 +17,11 @@ from paraphe.route.content import RouteEntry
 from paraphe.route.snapshots import SNAPSHOT_LIFETIME, CarrierAccess, load_entries
 from paraphe.schemas import CompanyQuery
 from paraphe.signatures.schemas import SignatureFailure
-from paraphe.trackdechets import PlatformRefusalError, get_platform_client
+from paraphe.trackdechets import PlatformRateLimitError, PlatformRefusalError, get_platform_client
 
+CONCURRENT_PDF_COUNT = 2
+# The budget frees a request within seconds, but not one for each phone that is waiting.
+PDF_RETRY_AFTER_RANGE_SECONDS = (15, 30)
 SLIP_GONE_FAILURES = (SignatureFailure.SLIP_DELETED, SignatureFailure.NOT_THE_CARRIER)
 
 blueprint = create_blueprint("documents", __name__)
@@ -34,6 +40,7 @@ class SlipNotOnBoardError(ApiError):
 @blueprint.get(
     "/slips/<id>/pdf", responses={200: describe_file_reply("application/pdf"), 404: ErrorReply}
 )
+@limit_concurrency(CONCURRENT_PDF_COUNT)
 def get_slip_pdf(path: SlipPath, query: CompanyQuery) -> Response:
     """Get the slip's PDF, at least as recent as the route last served."""
     access = CarrierAccess.from_membership(require_membership(query.company))
@@ -43,6 +50,10 @@ def get_slip_pdf(path: SlipPath, query: CompanyQuery) -> Response:
     except PlatformRefusalError as error:
         if error.failure in SLIP_GONE_FAILURES:
             raise SlipNotFoundError from error
+        raise
+    except PlatformRateLimitError as error:
+        spread_seconds = random.randint(*PDF_RETRY_AFTER_RANGE_SECONDS)
+        error.retry_after_seconds = max(error.retry_after_seconds, spread_seconds)
         raise
     return Response(content, mimetype="application/pdf")
 

@@ -58,7 +58,7 @@ def run_as_active_member(
     ).all()
     for session_id in session_ids:
         try:
-            membership = load_membership(session_id, org_id, priority=Priority.BACKGROUND)
+            membership = load_membership(session_id, org_id, priority=Priority.POLL)
             return operation(CarrierAccess(environment, org_id, membership.platform_token))
         except PlatformAuthenticationError:
             end_session(session_id)

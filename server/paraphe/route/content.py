@@ -22,6 +22,7 @@ class RouteSummary(BaseModel):
     company: Company
     origins_by_point_id: dict[str, Origin]
     other_family_counts: list[FamilyCount] | None
+    page_cursors: list[str]
 
 
 class RouteEntry(NamedTuple):
@@ -40,13 +41,16 @@ def build_summary(listing: Listing, family_counts: list[FamilyCount] | None) -> 
     for slip in listing.slips:
         origins.setdefault(slip.point_id, slip.origin)
     return RouteSummary(
-        company=listing.company, origins_by_point_id=origins, other_family_counts=family_counts
+        company=listing.company,
+        origins_by_point_id=origins,
+        other_family_counts=family_counts,
+        page_cursors=list(listing.page_cursors),
     )
 
 
 def compute_digest(summary: RouteSummary, slips_json: bytes) -> str:
     """Return a hash of the route that does not depend on which member listed it."""
-    summary_json = summary.model_dump_json(exclude={"company": MEMBER_FIELDS})
+    summary_json = summary.model_dump_json(exclude={"company": MEMBER_FIELDS, "page_cursors": True})
     return hashlib.sha256(summary_json.encode() + slips_json).hexdigest()
 
 

@@ -3,12 +3,14 @@
 A lease is a timestamp rather than a lock, so no database connection is held during the call.
 """
 
+import time
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, Update, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
+from paraphe.admission import lend_slot
 from paraphe.backoff import iterate_with_backoff
 from paraphe.clock import get_current_time
 from paraphe.extensions import db
@@ -33,7 +35,12 @@ def acquire_lease(statement: Update, expires_at: InstrumentedAttribute[datetime 
 
 
 def iterate_attempts() -> Iterator[None]:
-    """Yield until WAIT_TIMEOUT_SECONDS have passed, and hold no connection between attempts."""
-    for _ in iterate_with_backoff(WAIT_TIMEOUT_SECONDS):
-        yield
-        db.session.commit()
+    """Yield at once, then at growing intervals until WAIT_TIMEOUT_SECONDS have passed."""
+    return iterate_with_backoff(WAIT_TIMEOUT_SECONDS, sleep_without_resources)
+
+
+def sleep_without_resources(seconds: float) -> None:
+    """Hold neither a database connection nor a request slot while sleeping."""
+    db.session.commit()
+    with lend_slot():
+        time.sleep(seconds)

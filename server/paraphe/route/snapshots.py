@@ -93,7 +93,7 @@ def invalidate_route(environment: Environment, org_id: str) -> None:
 
 def refresh_route(access: CarrierAccess) -> bool:
     """List the route again, and return whether any listing since the last call found a change."""
-    ensure_snapshot(access, timedelta(0), Priority.BACKGROUND)
+    ensure_snapshot(access, timedelta(0), Priority.POLL)
     reporting = (
         update(RouteSnapshot)
         .filter_by(**access.key, has_unreported_change=True)
@@ -158,9 +158,10 @@ def release_lease(access: CarrierAccess) -> None:
 def replace_snapshot(access: CarrierAccess, priority: Priority) -> None:
     snapshot = db.session.get_one(RouteSnapshot, access.key, populate_existing=True)
     generation = snapshot.generation
+    page_cursors = read_page_cursors(snapshot)
     db.session.commit()
     client = get_platform_client(access.environment)
-    listing = client.list_slips(access.token, access.org_id, priority)
+    listing = client.list_slips(access.token, access.org_id, priority, page_cursors)
     counts = load_family_counts(access, snapshot, listing.company, priority)
     db.session.commit()
     summary = build_summary(listing, counts)
@@ -179,6 +180,12 @@ def replace_snapshot(access: CarrierAccess, priority: Priority) -> None:
         snapshot.listed_generation = generation
         snapshot.listed_at = get_current_time()
     db.session.commit()
+
+
+def read_page_cursors(snapshot: RouteSnapshot) -> list[str]:
+    if snapshot.format_version != FORMAT_VERSION:
+        return []
+    return RouteSummary.model_validate_json(snapshot.summary_json).page_cursors
 
 
 def load_family_counts(

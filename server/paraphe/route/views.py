@@ -2,6 +2,7 @@
 
 from flask import Response, request
 
+from paraphe.admission import limit_concurrency
 from paraphe.companies.memberships import Membership, require_membership
 from paraphe.extensions import db
 from paraphe.openapi import create_blueprint
@@ -12,10 +13,13 @@ from paraphe.schemas import CompanyQuery
 from paraphe.sites.store import get_sites
 from paraphe.slips import Origin
 
+CONCURRENT_REQUEST_COUNT = 4
+
 blueprint = create_blueprint("route", __name__)
 
 
 @blueprint.get("/route", responses={200: Route, 304: None})
+@limit_concurrency(CONCURRENT_REQUEST_COUNT)
 def get_route(query: CompanyQuery) -> Response:
     """Get every slip that the company must collect or has on board.
 

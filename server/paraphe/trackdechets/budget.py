@@ -28,7 +28,8 @@ class Priority(Enum):
 
     SIGNATURE = (0.02, 0.0)
     ROUTE = (0.06, 0.15)
-    BACKGROUND = (0.12, 0.45)
+    POLL = (0.07, 0.3)
+    BACKGROUND = (0.1, 0.45)
 
     def __init__(self, fixed_reserve: float, decaying_reserve: float) -> None:
         self.fixed_reserve = fixed_reserve
@@ -56,12 +57,12 @@ class RequestBudget:
     """One environment's rate-limit window, as this process last saw it."""
 
     def __init__(self) -> None:
-        self._lock = threading.Lock()
+        self._lock = threading.RLock()
         self._window: Window | None = None
         self._blocked_until = 0.0
 
-    def reserve_request(self, priority: Priority) -> None:
-        """Count one request, or raise PlatformRateLimitError when `priority` must wait."""
+    def check_request(self, priority: Priority) -> None:
+        """Raise PlatformRateLimitError when `priority` must wait."""
         current_time = get_current_time().timestamp()
         with self._lock:
             delay = self._blocked_until - current_time
@@ -72,6 +73,11 @@ class RequestBudget:
                     f"No request budget is left for priority {priority.name}",
                     retry_after_seconds=math.ceil(delay),
                 )
+
+    def reserve_request(self, priority: Priority) -> None:
+        """Count one request, or raise PlatformRateLimitError when `priority` must wait."""
+        with self._lock:
+            self.check_request(priority)
             if self._window is not None:
                 self._window.remaining_count -= 1
 

@@ -54,6 +54,8 @@ class Listing:
 
     company: Company
     slips: list[Slip]
+    # Lets the next listing request several pages at once.
+    page_cursors: Sequence[str] = ()
 
 
 class TokenReply(Payload):
@@ -110,22 +112,39 @@ class PlatformClient:
         """Return the user and all of their companies, carriers or not."""
         return accounts.fetch_account(self._create_caller(token, priority))
 
-    def list_slips(self, token: str, org_id: str, priority: Priority = Priority.ROUTE) -> Listing:
-        """Return every slip that carrier `org_id` must collect or has on board."""
+    def list_slips(
+        self,
+        token: str,
+        org_id: str,
+        priority: Priority = Priority.ROUTE,
+        page_cursors: Sequence[str] = (),
+    ) -> Listing:
+        """Return every slip that carrier `org_id` must collect or has on board.
+
+        The `page_cursors` of an earlier listing change the request count, never the result.
+        """
         caller = self._create_caller(token, priority)
-        filters = (operations.FIRST_SHIPMENT_FILTER, operations.AFTER_STORAGE_FILTER)
-        first_pages = [listing.build_page_operation(org_id, item) for item in filters]
-        account_reply, *replies = caller.execute_all([accounts.FIRST_ACCOUNT_PAGE, *first_pages])
-        profile = accounts.read_profile(caller, account_reply, org_id)
-        forms = [
-            form
-            for form_filter, reply in zip(filters, replies, strict=True)
-            for form in listing.read_all_pages(caller, org_id, form_filter, reply)
-        ]
+        first_filter = operations.FIRST_SHIPMENT_FILTER
+        storage_filter = operations.AFTER_STORAGE_FILTER
+        replies = caller.execute_lazily(
+            [
+                accounts.FIRST_ACCOUNT_PAGE,
+                listing.build_page_operation(org_id, storage_filter),
+                *(
+                    listing.build_page_operation(org_id, first_filter, cursor)
+                    for cursor in [None, *page_cursors]
+                ),
+            ]
+        )
+        profile = accounts.read_profile(caller, next(replies), org_id)
+        storage_forms = listing.read_all_pages(caller, org_id, storage_filter, [next(replies)])
+        first_forms = listing.read_all_pages(caller, org_id, first_filter, replies)
+        forms = first_forms + storage_forms
         carrier = self._load_carrier(caller, profile, forms)
         slips = [slip for form in forms if (slip := map_slip(form, carrier))]
         is_carrier = bool(slips) or "TRANSPORTER" in profile.company_types
-        return Listing(accounts.map_company(profile, is_carrier=is_carrier), slips)
+        company = accounts.map_company(profile, is_carrier=is_carrier)
+        return Listing(company, slips, listing.list_page_cursors(first_forms))
 
     def count_other_families(
         self, token: str, company: Company, priority: Priority = Priority.ROUTE
@@ -198,6 +217,10 @@ class PlatformClient:
         operation = Operation(operations.INSPECTION_LINK_MUTATION, {"input": {"bsdId": slip_id}})
         data = self._mutate(token, operation)
         return parse_payload(InspectionLink, data | {"expiresAt": expires_at})
+
+    def check_pdf_budget(self) -> None:
+        """Raise the PlatformRateLimitError that `download_pdfs` would raise now, if any."""
+        self._session.budget.check_request(Priority.BACKGROUND)
 
     def download_pdfs(
         self, token: str, slip_ids: Sequence[str]

@@ -1,7 +1,7 @@
 """GraphQL requests: single operations, array bodies and per-key lookups."""
 
 import json
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import Any, TypeVar
 
@@ -109,6 +109,11 @@ class GraphQLCaller:
                 f"The platform sent {len(replies)} replies to {len(operations)} operations"
             )
         return replies
+
+    def execute_lazily(self, operations: Sequence[Operation]) -> Iterator[Reply]:
+        """Yield the replies to `operations`. Each request is sent when its first reply is read."""
+        for index in range(0, len(operations), MAX_OPERATIONS_PER_REQUEST):
+            yield from self.execute_all(operations[index : index + MAX_OPERATIONS_PER_REQUEST])
 
     def look_up(
         self, lookup: Lookup, keys: Sequence[str], companion: Operation | None = None

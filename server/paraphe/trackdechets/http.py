@@ -40,7 +40,7 @@ class HttpSession:
     """Sends requests within the request budget. Safe to share between threads and greenlets."""
 
     def __init__(self, transport: httpx.BaseTransport | None = None) -> None:
-        self._budget = RequestBudget()
+        self.budget = RequestBudget()
         self._client = httpx.Client(
             limits=POOL_LIMITS,
             # All users share this client, so it must keep no session cookie.
@@ -64,7 +64,7 @@ class HttpSession:
         Raises PlatformUnavailableError on a transport failure, a timeout status or a 5xx, and
         PlatformRateLimitError when the rate limit or the budget of `priority` is reached.
         """
-        self._budget.reserve_request(priority)
+        self.budget.reserve_request(priority)
         connect_seconds = min(timeout_seconds, CONNECT_TIMEOUT_SECONDS)
         timeout = httpx.Timeout(timeout_seconds, connect=connect_seconds, pool=connect_seconds)
         try:
@@ -75,11 +75,11 @@ class HttpSession:
                 f"The platform request failed with {type(error).__name__}",
                 may_still_commit=not isinstance(error, UNSENT_REQUEST_ERRORS),
             ) from None
-        self._budget.record_reply(response.headers)
+        self.budget.record_reply(response.headers)
         if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
             raise PlatformRateLimitError(
                 "The platform's rate limit is reached",
-                retry_after_seconds=self._budget.record_rejection(response.headers),
+                retry_after_seconds=self.budget.record_rejection(response.headers),
             )
         if response.content == BLOCKED_USER_BODY:
             raise PlatformRateLimitError("The platform blocks this user", retry_after_seconds=60)

@@ -3,7 +3,11 @@
 The platform's cursor is a form id, and a page starts after the first match at or past that form.
 If the cursor's form stops matching between two requests, the form after it is silently skipped.
 So each page starts a few forms early, and counts only if it starts with a form already listed.
+
+The same rule makes it safe to request several pages at once, from an earlier listing's cursors.
 """
+
+from collections.abc import Iterable
 
 from paraphe.trackdechets.errors import PlatformUnavailableError
 from paraphe.trackdechets.graphql import GraphQLCaller, Operation, Reply, parse_payload
@@ -11,6 +15,8 @@ from paraphe.trackdechets.operations import PAGE_SIZE, build_page_query
 from paraphe.trackdechets.payloads import Form, Payload
 
 OVERLAP_COUNT = 5
+# The overlap of 10 lets up to 9 new forms appear before the pages stop joining.
+PREDICTED_PAGE_STRIDE = PAGE_SIZE - 10
 REWIND_COUNT = PAGE_SIZE // 2
 MAX_REWINDS = 10
 
@@ -23,12 +29,30 @@ def build_page_operation(org_id: str, form_filter: str, cursor: str | None = Non
     return Operation(build_page_query(form_filter), {"orgId": org_id, "cursor": cursor})
 
 
+def list_page_cursors(forms: list[Form]) -> list[str]:
+    """Return the cursors of the pages after the first, if the next listing is like `forms`."""
+    page_starts = range(0, len(forms) - PAGE_SIZE + 1, PREDICTED_PAGE_STRIDE)
+    return [forms[start + PREDICTED_PAGE_STRIDE - 1].id for start in page_starts]
+
+
+def join_pages(replies: Iterable[Reply]) -> tuple[list[Form], bool]:
+    """Return the forms up to the first gap between pages, and whether they are all the forms."""
+    forms: list[Form] = []
+    for page in map(parse_page, replies):
+        start_index = find_start_index(forms, page) if forms else 0
+        if start_index is None:
+            break
+        forms[start_index:] = page
+        if len(page) < PAGE_SIZE:
+            return forms, True
+    return forms, False
+
+
 def read_all_pages(
-    caller: GraphQLCaller, org_id: str, form_filter: str, first_reply: Reply
+    caller: GraphQLCaller, org_id: str, form_filter: str, replies: Iterable[Reply]
 ) -> list[Form]:
-    """Return every form of `org_id` that matches `form_filter`, given the first page's reply."""
-    forms = parse_page(first_reply)
-    is_complete = len(forms) < PAGE_SIZE
+    """Return every form of `org_id` that matches `form_filter`, given the first pages' replies."""
+    forms, is_complete = join_pages(replies)
     rewind_count = 0
     while not is_complete:
         cursor = forms[-OVERLAP_COUNT - 1].id if len(forms) > OVERLAP_COUNT else None
@@ -47,10 +71,8 @@ def read_all_pages(
 
 def find_start_index(forms: list[Form], page: list[Form]) -> int | None:
     """Return the index in `forms` at which `page` starts, or None when they do not overlap."""
-    overlap_indexes = range(len(forms) - OVERLAP_COUNT, len(forms))
-    return next(
-        (index for index in overlap_indexes if page and forms[index].id == page[0].id), None
-    )
+    indexes = reversed(range(len(forms)))
+    return next((index for index in indexes if page and forms[index].id == page[0].id), None)
 
 
 def parse_page(reply: Reply) -> list[Form]:

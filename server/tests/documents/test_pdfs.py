@@ -150,7 +150,7 @@ def test_pdfs_wait_while_the_budget_is_kept_for_routes(
     refusal = next(reply for reply in map(get_pdf, slips) if reply.status_code != 200)
 
     assert (refusal.status_code, refusal.json["error"]) == (503, "PLATFORM_RATE_LIMITED")
-    assert 0 < int(refusal.headers["Retry-After"]) <= 60
+    assert 15 <= int(refusal.headers["Retry-After"]) <= 60
     clock.shift(SNAPSHOT_LIFETIME)
     assert driver.get("/route", query_string={"company": carrier.org_id}).status_code == 200
 

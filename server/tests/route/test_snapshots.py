@@ -52,6 +52,19 @@ def test_snapshot_is_reused_until_it_expires(get_route, register, carrier, clock
     assert len(get_route().json["slips"]) == 1
 
 
+def test_later_listing_of_two_pages_takes_one_request(
+    get_route, invalidate, simulator, register, carrier
+):
+    for _ in range(120):
+        builders.add_slip(register, carrier)
+    get_route()
+    invalidate()
+    simulator.log.clear()
+
+    assert len(get_route().json["slips"]) == 120
+    assert simulator.log.request_count == 1
+
+
 def test_ten_drivers_share_one_listing(get_route, sign_in, simulator, register, carrier, clock):
     builders.add_slip(register, carrier)
     drivers = [sign_in(carrier) for _ in range(10)]

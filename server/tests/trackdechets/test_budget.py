@@ -42,8 +42,9 @@ def is_allowed(budget, priority):
 @pytest.mark.parametrize(
     ("remaining_count", "allowed_names"),
     [
-        (900, ["SIGNATURE", "ROUTE", "BACKGROUND"]),
-        (400, ["SIGNATURE", "ROUTE"]),
+        (900, ["SIGNATURE", "ROUTE", "POLL", "BACKGROUND"]),
+        (400, ["SIGNATURE", "ROUTE", "POLL"]),
+        (300, ["SIGNATURE", "ROUTE"]),
         (100, ["SIGNATURE"]),
         (10, []),
     ],

@@ -58,6 +58,48 @@ def test_listing_fails_rather_than_skip_when_it_may_not_rewind(
         list_slips(carrier)
 
 
+@pytest.mark.parametrize(
+    ("slip_count", "request_count"), [(99, 1), (100, 1), (190, 1), (279, 1), (280, 2), (500, 2)]
+)
+def test_earlier_cursors_put_several_pages_in_one_request(
+    platform, simulator, register, token, carrier, slip_count, request_count
+):
+    slip_ids = add_slips(register, carrier, slip_count)
+    cursors = platform.list_slips(token, carrier.org_id).page_cursors
+    simulator.log.clear()
+
+    listing = platform.list_slips(token, carrier.org_id, page_cursors=cursors)
+
+    assert [slip.id for slip in listing.slips] == slip_ids
+    assert simulator.log.request_count == request_count
+
+
+@pytest.mark.parametrize(
+    ("new_count", "closed_range"),
+    [
+        (9, slice(0, 0)),
+        (10, slice(0, 0)),
+        (120, slice(0, 0)),
+        (0, slice(89, 90)),
+        (0, slice(85, 185)),
+        (0, slice(0, 95)),
+        (0, slice(150, 250)),
+        (9, slice(89, 90)),
+    ],
+    ids=str,
+)
+def test_outdated_cursors_skip_no_slip(platform, register, token, carrier, new_count, closed_range):
+    slip_ids = add_slips(register, carrier, 250)
+    cursors = platform.list_slips(token, carrier.org_id).page_cursors
+    cancel_slips(register, slip_ids[closed_range])
+    del slip_ids[closed_range]
+    new_ids = add_slips(register, carrier, new_count)
+
+    listing = platform.list_slips(token, carrier.org_id, page_cursors=cursors)
+
+    assert [slip.id for slip in listing.slips] == new_ids + slip_ids
+
+
 def test_listing_another_company_is_forbidden(platform, register, token):
     with pytest.raises(PlatformForbiddenError):
         platform.list_slips(token, builders.add_carrier(register).org_id)
