@@ -6,10 +6,12 @@ import type { LocationFix, LocationService } from './types';
 const UNKNOWN_ACCURACY_METERS = 10_000;
 
 function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  // An unknown accuracy is negative on iOS and zero on Android. The server refuses a negative one.
+  const accuracy = coords.accuracy ?? 0;
   return {
     latitude: coords.latitude,
     longitude: coords.longitude,
-    accuracyMeters: coords.accuracy ?? UNKNOWN_ACCURACY_METERS,
+    accuracyMeters: accuracy > 0 ? accuracy : UNKNOWN_ACCURACY_METERS,
     timestamp,
   };
 }
