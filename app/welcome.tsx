@@ -40,7 +40,6 @@ export default function WelcomeScreen(): ReactElement {
             size="lg"
             label={texts.signIn}
             isLoading={signIn.isPending}
-            isDisabled={!isOnline}
             onPress={() => signIn.mutate()}
           />
         </>

@@ -33,6 +33,9 @@ export function startSynchronization(context: AppContext, session: Session): Uns
         return;
       }
       stopSession();
+      // Without a session, no request would correct the effect of an earlier failure.
+      if (!state.account)
+        network.store.setState({ isOnline: network.store.getState().isDeviceOnline });
       stopSession = startSession(state);
     }),
     services.connectivity.subscribe((isDeviceOnline) => {
