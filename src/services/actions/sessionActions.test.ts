@@ -110,6 +110,14 @@ describe('signOut', () => {
     expect(app.live.subscriptions.size).toBe(0);
   });
 
+  it('works when the tokens cannot be decrypted', async () => {
+    const app = await startApp();
+    app.device.secureStorage.readError = new Error('Could not decrypt the value');
+    await app.actions.signOut();
+    expect(app.getSession().status).toBe('signedOut');
+    expect(app.device.secureStorage.entries.size).toBe(0);
+  });
+
   it('sends a kept batch only as its owner', async () => {
     const { app, slips } = await startWithQueuedBatch();
     await app.actions.signOut();

@@ -37,7 +37,8 @@ export function createSessionActions(context: AppContext, session: Session): Ses
 
     async signOut() {
       const { env } = identity.store.getState();
-      const tokens = await tokenStorage.read(env);
+      // A damaged Android keystore entry never becomes readable, and only a new sign-in replaces it.
+      const tokens = await tokenStorage.read(env).catch(() => null);
       await saveIdentity((state) => replaceLogin(state, env, null));
       await tokenStorage.write(env, null);
       // Offline, the server's session lasts until it expires, and the phone no longer has its tokens.
