@@ -27,7 +27,13 @@ export function createActions(context: AppContext, session: Session): Actions {
     ...createRouteActions(context, session),
     ...createDocumentActions(context, session),
     updatePreferences: (changes) => void context.preferences.record(() => changes),
-    dismissStorageProblems: context.storageProblems.dismissAll,
+    dismissStorageProblems() {
+      const { storageProblems } = context;
+      storageProblems.dismissAll();
+      void storageProblems.reportFailedWrite(
+        session.requireAccount().queue.dismissUnreadableBatches(),
+      );
+    },
     refreshRoute: () => synchronizeNow(context, session),
     measurePosition: context.location.measurePosition,
   };

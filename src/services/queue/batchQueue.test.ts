@@ -4,6 +4,8 @@ import { buildSlips, PRODUCER_CODE } from '../../../test/fakes/builders';
 import { settle } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
+import { countOtherUsersBatches } from './batchStorage';
+
 async function startOffline(slipCount) {
   const slips = buildSlips(slipCount);
   const app = await startApp({ slips });
@@ -119,6 +121,35 @@ describe('stored batches', () => {
       expect(app.getStatuses()).toEqual(['sent']);
     },
   );
+
+  async function startWithDismissedBatch() {
+    const { app, slips } = await startOffline(1);
+    await app.sign(slips);
+    const [key] = listBatchKeys(app);
+    const text = app.device.storage.entries.get(key);
+    app.kill();
+    app.device.storage.entries.set(key, '{');
+    await app.restart();
+    app.actions.dismissStorageProblems();
+    await settle();
+    return { app, repairBatch: () => app.device.storage.entries.set(key, text) };
+  }
+
+  it('does not report an unreadable batch again once it is dismissed', async () => {
+    const { app } = await startWithDismissedBatch();
+    await app.restart();
+    expect(app.getProblems()).toEqual([]);
+    expect(await countOtherUsersBatches(app.device.storage, 'prod', null)).toMatchObject({
+      count: 0,
+    });
+  });
+
+  it('sends a dismissed batch that becomes readable', async () => {
+    const { app, repairBatch } = await startWithDismissedBatch();
+    repairBatch();
+    await app.setOnline(true);
+    expect(app.getStatuses()).toEqual(['sent']);
+  });
 
   it('sends them from the background task, with no screen', async () => {
     const { app, slips } = await startOffline(1);

@@ -27,6 +27,8 @@ export interface BatchQueue {
   store: StoreApi<QueueState>;
   /** Reads the stored batches that are not in memory yet. Never rejects. */
   load(): Promise<void>;
+  /** Stops reporting the unreadable batches. They are kept, and load if they become readable. */
+  dismissUnreadableBatches(): Promise<void>;
   getBatch(batchId: string): QueuedBatch | undefined;
   readCode(batch: QueuedBatch): Promise<string | null>;
   /** Resolves once the batch and its code are written. */
@@ -95,12 +97,16 @@ export function createBatchQueue(context: AppContext, account: AccountId): Batch
     return runExclusive(() => change().finally(cleanUp));
   }
 
+  async function listMissingIds(): Promise<string[]> {
+    return (await batchStorage.listIds()).filter((batchId) => !getBatch(batchId));
+  }
+
   async function readMissingBatches(): Promise<void> {
-    for (const batchId of await batchStorage.listIds()) {
-      if (getBatch(batchId)) continue;
+    const dismissedIds = await batchStorage.listDismissedIds();
+    for (const batchId of await listMissingIds()) {
       const batch = await batchStorage.read(batchId);
-      if (!batch) storageProblems.report('QUEUE_UNREADABLE');
-      else putBatch(batch.state === 'sending' ? { ...batch, state: 'queued' } : batch);
+      if (batch) putBatch(batch.state === 'sending' ? { ...batch, state: 'queued' } : batch);
+      else if (!dismissedIds.includes(batchId)) storageProblems.report('QUEUE_UNREADABLE');
     }
   }
 
@@ -126,6 +132,10 @@ export function createBatchQueue(context: AppContext, account: AccountId): Batch
     getBatch,
     load: () =>
       runTransaction(readMissingBatches).catch(() => storageProblems.report('QUEUE_UNREADABLE')),
+    dismissUnreadableBatches: () =>
+      runExclusive(async () => {
+        for (const batchId of await listMissingIds()) await batchStorage.markDismissed(batchId);
+      }),
     readCode: async (batch) => (batch.hasCode ? codeStorage.read(batch.payload.id) : null),
     add: (content, code) =>
       runTransaction(async () => {

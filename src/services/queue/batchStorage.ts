@@ -6,6 +6,8 @@ import { decodeEnvelope, encodeEnvelope, type StorageFormat } from '@/services/s
 import { getAccountPath, listKeySuffixes, type AccountId } from '@/services/storage/keys';
 
 const KEY_PREFIX = 'batch/';
+/** Precedes the key of an unreadable batch that its owner has been told about. */
+const DISMISSAL_PREFIX = 'dismissed/';
 
 const BATCH_FORMAT: StorageFormat<QueuedBatch> = {
   version: 1,
@@ -20,6 +22,8 @@ export interface BatchStorage {
   read(batchId: string): Promise<QueuedBatch | null>;
   write(batch: QueuedBatch): Promise<void>;
   remove(batchId: string): Promise<void>;
+  listDismissedIds(): Promise<string[]>;
+  markDismissed(batchId: string): Promise<void>;
 }
 
 async function readBatch(storage: ListableStorage, key: string): Promise<QueuedBatch | null> {
@@ -42,6 +46,9 @@ export function createBatchStorage(storage: ListableStorage, account: AccountId)
     write: (batch) =>
       guardStorage(storage.setItem(prefix + batch.payload.id, encodeEnvelope(BATCH_FORMAT, batch))),
     remove: (batchId) => guardStorage(storage.removeItem(prefix + batchId)),
+    listDismissedIds: () => listKeySuffixes(storage, DISMISSAL_PREFIX + prefix),
+    markDismissed: (batchId) =>
+      guardStorage(storage.setItem(DISMISSAL_PREFIX + prefix + batchId, 'v1')),
   };
 }
 
@@ -57,7 +64,9 @@ export async function countOtherUsersBatches(
   env: AccountId['env'],
   userId: string | null,
 ): Promise<UnsentBatchCount> {
-  const keys = (await storage.getAllKeys())
+  const allKeys = await storage.getAllKeys();
+  const keys = allKeys
+    .filter((key) => !allKeys.includes(DISMISSAL_PREFIX + key))
     .filter((key) => [env, 'prod'].some((name) => key.startsWith(`${KEY_PREFIX}${name}/`)))
     .filter((key) => userId === null || !key.startsWith(getKeyPrefix({ env, userId })));
   const batches = await Promise.all(keys.map((key) => readBatch(storage, key)));

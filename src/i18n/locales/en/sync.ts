@@ -20,7 +20,7 @@ export const sync = {
   storageTitle: 'Storage problem on this phone',
   storageProblems: {
     QUEUE_UNREADABLE:
-      'A saved signature could not be read. It has not been erased. Restart the app, and check your pickups with the office.',
+      'A saved signature could not be read. It has not been erased. If a pickup is back in To collect, check it with the office and sign it again.',
     ROUTE_UNREADABLE: 'The stored route could not be read. Refresh it when you have network.',
     LOCAL_DATA_UNREADABLE:
       'Your vehicle, drop-offs or settings could not be read. Check them before you leave.',

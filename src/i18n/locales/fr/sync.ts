@@ -21,7 +21,7 @@ export const sync: Translations['sync'] = {
   storageTitle: 'Problème de stockage sur ce téléphone',
   storageProblems: {
     QUEUE_UNREADABLE:
-      'Une signature enregistrée est illisible. Elle n’a pas été effacée. Relancez l’application et vérifiez vos enlèvements avec le bureau.',
+      'Une signature enregistrée est illisible. Elle n’a pas été effacée. Si un enlèvement est de nouveau à collecter, vérifiez-le avec le bureau et signez-le à nouveau.',
     ROUTE_UNREADABLE:
       'La tournée enregistrée est illisible. Actualisez-la dès que vous avez du réseau.',
     LOCAL_DATA_UNREADABLE:
