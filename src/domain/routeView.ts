@@ -1,5 +1,6 @@
 import type { Position, Route } from '@/api/types';
 
+import { listSlipIds } from './batchState';
 import { indexById, reuseUnchanged } from './collections';
 import { groupByFacility, listVehicleSlips } from './facilities';
 import { createRouteSlip, overlaySlips } from './overlay';
@@ -77,12 +78,22 @@ function groupLoads(slips: RouteSlip[], previous: OnBoardView) {
   };
 }
 
+/** A load between legs has the plates of its next leg, but is still where this phone loaded it. */
+function listCarriedSlips(slips: RouteSlip[], { batches, plates }: RouteSources): RouteSlip[] {
+  const signedSlipIds = new Set(batches.flatMap((batch) => listSlipIds(batch, 'signed')));
+  const ownLoads = slips.filter(
+    ({ id, placement }) => placement === 'toCollect' && signedSlipIds.has(id),
+  );
+  return [...new Set([...listVehicleSlips(slips, plates), ...ownLoads])];
+}
+
 function buildOnBoardViews(
   slips: RouteSlip[],
   refusedLoads: RouteSlip[],
-  { route, plates }: RouteSources,
+  sources: RouteSources,
   previous: RouteView['onBoard'],
 ): RouteView['onBoard'] {
+  const { route, plates } = sources;
   const takenSlips = slips.filter(
     ({ placement, origin }) =>
       placement !== 'toCollect' ||
@@ -91,7 +102,7 @@ function buildOnBoardViews(
   const hasVehicle = plates.length > 0;
   const companyLoads = groupLoads(takenSlips, previous.company);
   const vehicleLoads = hasVehicle
-    ? groupLoads(listVehicleSlips(takenSlips, plates), previous.vehicle)
+    ? groupLoads(listCarriedSlips(takenSlips, sources), previous.vehicle)
     : companyLoads;
   const shared = {
     plates,

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import QRCode from 'react-native-qrcode-svg';
 
 import { lightPalette } from '@/theme';
@@ -189,6 +189,25 @@ describe('load sheet', () => {
     };
     await renderApp({ slips: [{ ...openSlip, origin }], initialUrl: '/load-sheet' });
 
+    expect(screen.getByText('Previous leg recorded, next leg not signed yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the load after the first leg, when another truck is planned for the second', async () => {
+    const firstLeg = buildSlip();
+    const app = await renderUnsentPickup([firstLeg], {
+      plates: [TRUCK_PLATE],
+      initialUrl: '/load-sheet',
+    });
+    await app.setOnline(true);
+    const origin = { ...firstLeg.origin, kind: 'PREVIOUS_CARRIER', orgId: buildCompany().orgId };
+    app.api.setSlips([
+      { ...firstLeg, origin, codeHolder: null, legIndex: 1, plates: ['ZZ-999-ZZ'] },
+    ]);
+    await act(() => app.runtime.actions.refreshRoute());
+
+    await pressAndSettle(new RegExp(firstLeg.readableId));
+
+    expect(getQrValue()).toBe(firstLeg.readableId);
     expect(screen.getByText('Previous leg recorded, next leg not signed yet')).toBeOnTheScreen();
   });
 
