@@ -26,7 +26,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     crypto,
     connectivity: createConnectivity(apiUrl),
     lifecycle,
-    display: createDisplay(),
+    display: createDisplay(lifecycle),
     haptics,
     externalApps,
     TimePicker: NativeTimePicker,

@@ -9,6 +9,8 @@ let brightness: number;
 jest.mock('expo-brightness');
 jest.mock('expo-keep-awake');
 
+const lifecycle = { subscribe: jest.fn() };
+const returnToForeground = () => lifecycle.subscribe.mock.lastCall[0](true);
 const flushPromises = () => new Promise(setImmediate);
 
 beforeEach(() => {
@@ -23,9 +25,31 @@ beforeEach(() => {
   });
 });
 
+describe('after the phone is unlocked', () => {
+  it('raises the brightness again while it is active', async () => {
+    createDisplay(lifecycle).activateFullBrightness();
+    await flushPromises();
+    brightness = USER_BRIGHTNESS;
+
+    returnToForeground();
+    await flushPromises();
+
+    expect(brightness).toBe(1);
+  });
+
+  it('leaves the brightness alone otherwise', async () => {
+    createDisplay(lifecycle);
+
+    returnToForeground();
+    await flushPromises();
+
+    expect(brightness).toBe(USER_BRIGHTNESS);
+  });
+});
+
 describe('activateFullBrightness', () => {
   it('keeps the screen on at full brightness', async () => {
-    createDisplay().activateFullBrightness();
+    createDisplay(lifecycle).activateFullBrightness();
     await flushPromises();
 
     expect(brightness).toBe(1);
@@ -33,7 +57,7 @@ describe('activateFullBrightness', () => {
   });
 
   it('stays active until every caller has released it', async () => {
-    const display = createDisplay();
+    const display = createDisplay(lifecycle);
     const releaseFirst = display.activateFullBrightness();
     display.activateFullBrightness();
 
@@ -45,7 +69,7 @@ describe('activateFullBrightness', () => {
   });
 
   it('restores the user’s brightness after activations in quick succession', async () => {
-    const display = createDisplay();
+    const display = createDisplay(lifecycle);
 
     display.activateFullBrightness()();
     display.activateFullBrightness()();

@@ -2,11 +2,11 @@ import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import type { DisplayService } from './types';
+import type { DisplayService, LifecycleService } from './types';
 
 const KEEP_AWAKE_TAG = 'roadside';
 
-export function createDisplay(): DisplayService {
+export function createDisplay(lifecycle: Pick<LifecycleService, 'subscribe'>): DisplayService {
   let previousBrightness = 1;
   let lastChange = Promise.resolve();
   let activationCount = 0;
@@ -27,6 +27,11 @@ export function createDisplay(): DisplayService {
   function enqueueChange(change: () => Promise<void>): void {
     lastChange = lastChange.then(change).catch(console.warn);
   }
+
+  // iOS restores the user's brightness when the phone is locked.
+  lifecycle.subscribe((isForeground) => {
+    if (isForeground && activationCount > 0) enqueueChange(() => Brightness.setBrightnessAsync(1));
+  });
 
   return {
     activateFullBrightness() {
