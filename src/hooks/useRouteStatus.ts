@@ -16,7 +16,8 @@ export interface RouteStatus {
 
 export function useRouteStatus(): RouteStatus {
   const { snapshot, isRefreshing, error } = useRouteState((state) => state);
-  const refreshedAt = useLocalData((data) => data.refreshedAt);
+  // The time is stored apart from the route's file, and outlives it.
+  const refreshedAt = useLocalData((data) => snapshot && data.refreshedAt);
   const now = useNow();
   return {
     hasRoute: snapshot !== null,

@@ -80,6 +80,20 @@ describe('alerts', () => {
     expect(app.device.externalApps.calledNumbers).toEqual(['01 99 00 20 20']);
   });
 
+  it('says that the route is not stored when its file is missing, however old it was', async () => {
+    await renderApp({
+      slips: buildSlips(1),
+      prepare(phone) {
+        phone.device.files.entries.clear();
+        jest.setSystemTime(Date.now() + 24 * 60 * 60_000);
+        disconnect(phone);
+      },
+    });
+
+    expect(screen.getByText('Route not stored')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Updated/)).toBeNull();
+  });
+
   it('reports a stored route that cannot be read', async () => {
     await renderApp({
       initialUrl: '/on-board',

@@ -7,7 +7,6 @@ import { useI18n } from '@/contexts/LanguageContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useActions } from '@/hooks/useActions';
 import { useNow } from '@/hooks/useNow';
-import { useRouteStatus } from '@/hooks/useRouteStatus';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { spacing, toneTokens } from '@/theme';
 
@@ -26,7 +25,6 @@ export function SyncBar({ onRefresh }: SyncBarProps): ReactElement {
   const { colors } = useTheme();
   const { refreshRoute } = useActions();
   const status = useSyncStatus();
-  const { hasRoute } = useRouteStatus();
   const now = useNow();
   const { tone, icon, label } = summarizeSync(t, status);
   const { refreshedAt, pdfs } = status;
@@ -43,7 +41,7 @@ export function SyncBar({ onRefresh }: SyncBarProps): ReactElement {
           </AppText>
           {hasPendingActions && <Icon name="chevron-forward" size={16} color={foreground} />}
         </View>
-        {hasRoute && refreshedAt !== null && (
+        {refreshedAt !== null && (
           <AppText
             variant="caption"
             color="foregroundSubtle"
