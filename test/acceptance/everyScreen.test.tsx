@@ -2,12 +2,14 @@ import { render, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { RuntimeContext } from '@/contexts/RuntimeContext';
 
 import { buildCompany, buildOnBoardSlip, buildPickup, buildSlip } from '../fakes/builders';
 import { seedPickup } from '../fakes/seedPickup';
 import { pressAndSettle } from '../support/cargoSteps';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { startApp } from '../support/startApp';
 import { expectTargetSizes } from '../support/targetSizes';
 
 const slip = buildOnBoardSlip();
@@ -99,6 +101,21 @@ describe('an unknown link', () => {
 });
 
 describe('the crash screen', () => {
+  it.each([
+    ['sandbox', 1],
+    ['prod', 0],
+  ])('in %s, shows %i training banner', async (env, expectedCount) => {
+    const { runtime } = await startApp({ env });
+
+    render(
+      <RuntimeContext value={runtime}>
+        <CrashScreen error={new Error('Render failed')} retry={jest.fn()} />
+      </RuntimeContext>,
+    );
+
+    expect(screen.queryAllByText(/^training$/i)).toHaveLength(expectedCount);
+  });
+
   it('offers to try again, with no provider mounted', async () => {
     const retry = jest.fn();
     render(<CrashScreen error={new Error('Render failed')} retry={retry} />);

@@ -1,11 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { getLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/brand/Logo';
+import { RuntimeContext } from '@/contexts/RuntimeContext';
 import { createI18n, selectLanguage } from '@/i18n';
 import {
   darkPalette,
@@ -17,14 +18,22 @@ import {
   textVariants,
 } from '@/theme';
 
-/** Reads no context or store, since any of them can be the cause of the crash. */
+/** Requires no provider, since any of them can be the cause of the crash. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const colors = useColorScheme() === 'dark' ? darkPalette : lightPalette;
   const { t } = createI18n(selectLanguage(getLocales().map((locale) => locale.languageCode)));
+  const isTraining = useContext(RuntimeContext)?.session.store.getState().env === 'sandbox';
 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
       <StatusBar style="auto" />
+      {isTraining && (
+        <Text
+          style={[styles.banner, { backgroundColor: colors.training, color: colors.onTraining }]}
+        >
+          {t.common.training}
+        </Text>
+      )}
       <ScrollView contentContainerStyle={styles.content}>
         <Logo size={72} />
         <Text role="heading" style={[styles.title, { color: colors.foreground }]}>
@@ -50,6 +59,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  banner: {
+    ...textVariants.overline,
+    padding: spacing.xs,
+    letterSpacing: 1,
+    textAlign: 'center',
+    textTransform: 'uppercase',
+  },
   content: {
     flexGrow: 1,
     alignItems: 'center',
