@@ -3,6 +3,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 interface StackOptions {
   headerShown: false;
   animation: 'slide_from_right';
+  fullScreenGestureEnabled: false;
   contentStyle: { backgroundColor: string };
 }
 
@@ -12,6 +13,8 @@ export function useStackOptions(): StackOptions {
   return {
     headerShown: false,
     animation: 'slide_from_right',
+    // From iOS 26, a swipe anywhere goes back by default, and a glove slides on the keypad.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: colors.background },
   };
 }
