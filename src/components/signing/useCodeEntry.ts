@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { QuantityKey } from '@/domain/quantities';
 import { PRODUCER_CODE_LENGTH, validateProducerCode } from '@/domain/validation';
@@ -51,14 +52,17 @@ export function useCodeEntry(): CodeEntry {
   useFocusEffect(useCallback(() => () => setState(INITIAL_STATE), []));
 
   const pressKey = useCallback(
-    (key: QuantityKey) =>
+    (key: QuantityKey) => {
+      // The keyboard of the name field covers the lower keys.
+      Keyboard.dismiss();
       setState((current) =>
         applyKey(
           { ...current, digits: current.digits.slice(0, requiredLength) },
           key,
           requiredLength,
         ),
-      ),
+      );
+    },
     [requiredLength],
   );
 

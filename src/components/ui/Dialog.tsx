@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/contexts/LanguageContext';
@@ -26,6 +26,9 @@ export function Dialog({ title, subtitle, onClose, footer, children }: DialogPro
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const isTraining = useSession().env === 'sandbox';
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
