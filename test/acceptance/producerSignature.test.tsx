@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 
 import { buildSlip, buildSlips, PRODUCER_CODE } from '../fakes/builders';
 import { seedPickup } from '../fakes/seedPickup';
@@ -29,6 +30,16 @@ async function pressSystemBack() {
 }
 
 describe('the code', () => {
+  it('has its error announced on iOS, which has no live region', async () => {
+    await renderStop([buildSlip()]);
+    await startSigningAll();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    pressKeys('0123');
+
+    expect(announce).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   it('names the company whose code is expected', async () => {
     const codeHolder = { orgId: '1', name: 'Stockage du Val' };
     await renderProducerSignature([buildSlip({ codeHolder })]);
@@ -93,6 +104,30 @@ describe('the code', () => {
     await signPickup();
 
     expect(app.api.receivedBatches).toMatchObject([{ isSignedByEcoOrganisme: true }]);
+  });
+});
+
+describe('the keyboard of the name field', () => {
+  async function renderWithKeyboardSpy() {
+    await renderStop([buildSlip()]);
+    await startSigningAll();
+    return jest.spyOn(Keyboard, 'dismiss').mockClear();
+  }
+
+  it('closes at the first digit of the code', async () => {
+    const dismiss = await renderWithKeyboardSpy();
+
+    pressKeys('1');
+
+    expect(dismiss).toHaveBeenCalled();
+  });
+
+  it('closes when a dialog opens', async () => {
+    const dismiss = await renderWithKeyboardSpy();
+
+    await pressButton(/1.slip/);
+
+    expect(dismiss).toHaveBeenCalled();
   });
 });
 
@@ -167,6 +202,20 @@ describe('the signer', () => {
 });
 
 describe('going back', () => {
+  it('takes a swipe from the edge only', async () => {
+    await renderStop([buildSlip()]);
+    await startSigningAll();
+
+    const signingScreens = screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === 'RNSScreen' && /^(sign|producer)-/.test(props.screenId),
+    );
+
+    expect(signingScreens.map(({ props }) => props.fullScreenSwipeEnabled)).toEqual([
+      'false',
+      'false',
+    ]);
+  });
+
   it('keeps the name and the corrections between the two steps', async () => {
     await renderReview([buildSlip()]);
     await enterQuantity('1.2');
