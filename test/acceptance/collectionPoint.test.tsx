@@ -99,6 +99,15 @@ describe('selection', () => {
 });
 
 describe('slip rows', () => {
+  it('gives screen readers the ADR mention with the checkbox', async () => {
+    await renderStop([buildSlip({ adrMention: 'UN 1263 PEINTURES' })]);
+
+    expect(screen.getByRole('checkbox', { name: /UN 1263 PEINTURES/ })).toHaveProp(
+      'accessibilityLabel',
+      expect.stringContaining('UN 1263 PEINTURES'),
+    );
+  });
+
   it('shows the ADR mention in full under its UN number', async () => {
     const adrMention = 'UN1263 DÉCHET PEINTURES, 3, III, (D/E)';
     await renderStop([buildSlip({ adrMention })]);

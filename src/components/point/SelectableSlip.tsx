@@ -31,6 +31,7 @@ export const SelectableSlip = memo(function SelectableSlip({
     slip.wasteLabel,
     slip.quantityGrams === null ? t.slip.quantityMissing : format.formatTonnes(slip.quantityGrams),
     format.formatPackaging(slip.packaging),
+    ...(slip.adrMention ? [slip.adrMention] : []),
     slip.readableId,
   ].join(', ');
 
