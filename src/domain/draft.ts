@@ -53,7 +53,6 @@ export function createDraft(batchId: string, stop: Stop, slipIds: readonly strin
     ...getCodeSigners(slips),
     signerName: '',
     isSignedByEcoOrganisme: false,
-    hasCode: false,
     loads: Object.fromEntries(slips.map((slip) => [slip.id, getSlipLoad(slip)])),
   };
 }

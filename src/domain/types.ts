@@ -115,7 +115,6 @@ export interface SigningDraft {
   ecoOrganisme: Party | null;
   signerName: string;
   isSignedByEcoOrganisme: boolean;
-  hasCode: boolean;
   /** The current values by slip id, corrections included. */
   loads: Record<string, SlipLoad>;
 }

@@ -42,11 +42,10 @@ export function createDraftStore(): DraftStore {
     },
     setProducerSignature({ signerName, code, isSignedByEcoOrganisme }) {
       producerCode = code;
-      updateDraft(() => ({ signerName: signerName.trim(), isSignedByEcoOrganisme, hasCode: true }));
+      updateDraft(() => ({ signerName: signerName.trim(), isSignedByEcoOrganisme }));
     },
     clearProducerCode() {
       producerCode = null;
-      updateDraft(() => ({ hasCode: false }));
     },
     correctSlip(slipId, correction) {
       updateDraft(({ slips, loads }) => {

@@ -16,7 +16,7 @@ interface InspectionCodeProps {
 export function InspectionCode({ slipId }: InspectionCodeProps): ReactElement {
   const { t, format } = useI18n();
   const { colors } = useTheme();
-  const { data: link, error, refetch } = useInspectionLink(slipId, true);
+  const { data: link, error, refetch } = useInspectionLink(slipId);
 
   if (error) {
     return (

@@ -6,7 +6,7 @@ import { getToneColors, radii, toneTokens, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
-const ICON_SIZES = { md: 24, lg: 34, xl: 48 };
+const ICON_SIZES = { md: 24, xl: 48 };
 
 interface IconTileProps {
   icon: IconName;
@@ -28,6 +28,5 @@ export function IconTile({ icon, tone = 'brand', size = 'md' }: IconTileProps): 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   md: { width: 44, height: 44, borderRadius: radii.md },
-  lg: { width: 64, height: 64, borderRadius: radii.lg },
   xl: { width: 96, height: 96, borderRadius: radii.pill },
 });

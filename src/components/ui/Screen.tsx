@@ -15,7 +15,6 @@ interface ScreenProps {
   /** Without it the screen has no header. */
   title?: string;
   subtitle?: string;
-  onBack?(): void;
   headerActions?: ReactNode;
   /** A tab has no back button, and leaves the bottom inset to the tab bar. */
   isTab?: boolean;
@@ -31,7 +30,6 @@ interface ScreenProps {
 export function Screen({
   title,
   subtitle,
-  onBack = navigateBack,
   headerActions,
   isTab = false,
   belowHeader,
@@ -68,7 +66,7 @@ export function Screen({
           <ScreenHeader
             title={title}
             subtitle={subtitle}
-            onBack={isTab ? undefined : onBack}
+            onBack={isTab ? undefined : navigateBack}
             actions={headerActions}
           />
         )}
