@@ -1,11 +1,13 @@
 """The route cache: one short-lived snapshot per company and environment."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
 import structlog
 from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import InstrumentedAttribute
 
 from paraphe.clock import get_current_time
 from paraphe.companies.memberships import Membership
@@ -60,9 +62,8 @@ class CarrierAccess:
 
 def load_route(access: CarrierAccess) -> tuple[RouteSummary, bytes]:
     """Return the route's summary and its slips as JSON, current within SNAPSHOT_LIFETIME."""
-    ensure_snapshot(access, SNAPSHOT_LIFETIME, Priority.ROUTE)
-    query = select(RouteSnapshot.summary_json, RouteSnapshot.slips_json).filter_by(**access.key)
-    summary_json, slips_json = db.session.execute(query).one()
+    columns = (RouteSnapshot.summary_json, RouteSnapshot.slips_json)
+    summary_json, slips_json = load_columns(access, columns, SNAPSHOT_LIFETIME, Priority.ROUTE)
     return RouteSummary.model_validate_json(summary_json), slips_json
 
 
@@ -76,9 +77,23 @@ def load_entries(
     access: CarrierAccess, max_age: timedelta, priority: Priority = Priority.ROUTE
 ) -> list[RouteEntry]:
     """Return the index of the company's route, at most `max_age` old and not invalidated since."""
+    [entries_json] = load_columns(access, [RouteSnapshot.entries_json], max_age, priority)
+    return ENTRIES_ADAPTER.validate_json(entries_json)
+
+
+def load_columns(
+    access: CarrierAccess,
+    columns: Sequence[InstrumentedAttribute[bytes]],
+    max_age: timedelta,
+    priority: Priority,
+) -> Sequence[bytes]:
+    """Return `columns` of a fresh snapshot, in a single query when the stored one is fresh."""
+    query = select(*columns).filter_by(**access.key)
+    is_fresh = is_listed_since(RouteSnapshot.generation, get_current_time() - max_age)
+    if row := db.session.execute(query.where(is_fresh)).one_or_none():
+        return row
     ensure_snapshot(access, max_age, priority)
-    query = select(RouteSnapshot.entries_json).filter_by(**access.key)
-    return ENTRIES_ADAPTER.validate_json(db.session.scalars(query).one())
+    return db.session.execute(query).one()
 
 
 def invalidate_route(environment: Environment, org_id: str) -> None:
@@ -142,10 +157,16 @@ def build_freshness_condition(access: CarrierAccess, max_age: timedelta) -> Colu
         db.session.execute(creation.on_duplicate_key_update(org_id=RouteSnapshot.org_id))
         db.session.commit()
         return build_freshness_condition(access, max_age)
+    return is_listed_since(generation, current_time - max_age)
+
+
+def is_listed_since(
+    generation: int | InstrumentedAttribute[int], earliest_time: datetime
+) -> ColumnElement[bool]:
     return and_(
         RouteSnapshot.format_version == FORMAT_VERSION,
         RouteSnapshot.listed_generation >= generation,
-        RouteSnapshot.listed_at > current_time - max_age,
+        RouteSnapshot.listed_at > earliest_time,
     )
 
 
