@@ -1,18 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
   message: string;
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement {
-  // Only Android has live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.error}>

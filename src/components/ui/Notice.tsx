@@ -7,6 +7,7 @@ import { getToneColors, radii, spacing, toneTokens, type Tone } from '@/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   brand: 'information-circle-outline',
@@ -36,6 +37,7 @@ export function Notice({
   const { colors } = useTheme();
   const { foreground, tint } = getToneColors(colors, tone);
   const isAlert = tone === 'failed';
+  useAnnouncement(isAlert ? (title ?? message) : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: tint, borderLeftColor: foreground }]}>
