@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
 
 import { buildPoint, buildSlip } from '../../test/fakes/builders';
-import { settle } from '../../test/support/appProcess';
+import { advanceTime } from '../../test/support/appProcess';
 import { startApp } from '../../test/support/startApp';
 
 import { useToCollect } from './useToCollect';
@@ -25,7 +25,7 @@ async function renderToCollect(prepare = () => {}) {
       wrapper: ({ children }) => <RuntimeContext value={app.runtime}>{children}</RuntimeContext>,
     },
   );
-  await act(() => settle());
+  await act(() => advanceTime());
   return { app, rerender, getNames: () => result.current.openStops.map(({ name }) => name) };
 }
 

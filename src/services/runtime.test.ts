@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildPoint, buildSlip, PRODUCER_CODE } from '../../test/fakes/builders';
-import { settle } from '../../test/support/appProcess';
+import { advanceTime } from '../../test/support/appProcess';
 import { startApp } from '../../test/support/startApp';
 
 const PROPERTY_OPTIONS = { seed: 20_260_105, numRuns: 20 };
@@ -54,14 +54,14 @@ async function playEvent(app, event, accepted) {
     fault: () => app.api.failNext(event.method, event.fault, event.count),
     crashSoon: () => app.process.killAfter(event.operationCount),
     network: () => app.setOnline(event.isOnline),
-    wait: () => settle(event.elapsedMs),
+    wait: () => advanceTime(event.elapsedMs),
     restart: () => app.restart(),
     refresh: () => void app.actions.refreshRoute(),
     expireTokens: () => app.api.expireAccessTokens(),
     resubmitCodes: () => resubmitCodes(app),
   };
   await handlers[event.type]();
-  await settle();
+  await advanceTime();
   if (app.process.isKilled()) await app.restart();
 }
 
@@ -78,7 +78,7 @@ async function playDay(events, check = () => {}) {
   await app.restart();
   await app.setOnline(true);
   resubmitCodes(app);
-  await settle();
+  await advanceTime();
   app.kill();
   return { app, accepted };
 }

@@ -1,5 +1,5 @@
 import { buildSlip, DEPOT_POSITION } from '../../test/fakes/builders';
-import { settle } from '../../test/support/appProcess';
+import { advanceTime } from '../../test/support/appProcess';
 import { startApp } from '../../test/support/startApp';
 
 async function signWithPosition(position, beforeSubmit = async () => {}) {
@@ -8,10 +8,10 @@ async function signWithPosition(position, beforeSubmit = async () => {}) {
   app.device.location.position = position;
   await app.runtime.location.request();
   app.fillDraft([slip]);
-  await settle();
+  await advanceTime();
   await beforeSubmit();
   await app.submitDraft();
-  await settle();
+  await advanceTime();
   return app.api.receivedBatches;
 }
 
@@ -30,7 +30,7 @@ describe('the position of a pickup', () => {
   });
 
   it('is left out when it is old', async () => {
-    const batches = await signWithPosition(accuratePosition, () => settle(10 * 60_000));
+    const batches = await signWithPosition(accuratePosition, () => advanceTime(10 * 60_000));
     expect(batches).toMatchObject([{ position: null }]);
   });
 
@@ -48,7 +48,7 @@ describe('measurePosition', () => {
     const app = await startApp();
     Object.assign(app.device.location, locationState);
     const measurement = app.actions.measurePosition();
-    await settle(20_000);
+    await advanceTime(20_000);
     expect(await measurement).toEqual({ problem });
   });
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildCompany, buildSlip, buildSlips, DEPOT_POSITION } from '../fakes/builders';
 import { pressButton } from '../support/interactions';
 import { getSlipCheckbox, renderStop } from '../support/pickupSteps';
-import { settleApp } from '../support/renderApp';
+import { advanceAppTime } from '../support/renderApp';
 import { expectTargetSizes } from '../support/targetSizes';
 
 function pressSelectAll() {
@@ -11,7 +11,7 @@ function pressSelectAll() {
 }
 
 async function getSignButton(count: number) {
-  await settleApp(500);
+  await advanceAppTime(500);
   return screen.getByRole('button', { name: `Sign selected (${count})` });
 }
 
@@ -139,7 +139,7 @@ describe('actions on the stop', () => {
     const app = await renderStop([slip]);
 
     await pressButton('Call');
-    await settleApp();
+    await advanceAppTime();
 
     expect(app.device.externalApps.calledNumbers).toEqual([slip.origin.contactPhone]);
   });
@@ -158,7 +158,7 @@ describe('actions on the stop', () => {
     const app = await renderStop([slip]);
 
     await pressButton('Directions');
-    await settleApp();
+    await advanceAppTime();
 
     expect(app.device.externalApps.destinations).toMatchObject([{ address: slip.origin.address }]);
   });
@@ -168,7 +168,7 @@ describe('actions on the stop', () => {
     await app.setOnline(false);
     await pressButton('Skip today');
     await pressButton('Site closed');
-    await settleApp();
+    await advanceAppTime();
   }
 
   it('lists a stop skipped offline with its reason', async () => {
@@ -196,7 +196,7 @@ describe('site editor', () => {
   async function renderSiteEditor() {
     const app = await renderStop([buildSlip()]);
     await pressButton('Access');
-    await settleApp();
+    await advanceAppTime();
     return app;
   }
 
@@ -216,7 +216,7 @@ describe('site editor', () => {
 
     await pressButton('Use my current position');
     await pressButton('Save');
-    await settleApp();
+    await advanceAppTime();
 
     expect(app.api.siteEdits).toMatchObject([{ position: DEPOT_POSITION, accessNote: null }]);
   });

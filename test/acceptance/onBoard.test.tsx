@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDestination, buildOnBoardSlip, buildSlip, TRUCK_PLATE } from '../fakes/builders';
 import { chooseOption, pressAndSettle, renderUnsentPickup } from '../support/cargoSteps';
-import { renderApp, settleApp } from '../support/renderApp';
+import { renderApp, advanceAppTime } from '../support/renderApp';
 
 const facilityA = buildDestination({ name: 'Facility A' });
 const facilityB = buildDestination({ name: 'Facility B' });
@@ -97,7 +97,7 @@ describe('drop-off', () => {
   it('cannot be confirmed with no slip', async () => {
     await renderOnBoard();
     await openDropOff();
-    await settleApp(1000);
+    await advanceAppTime(1000);
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Select all' }));
 
@@ -159,7 +159,7 @@ describe('handover time', () => {
     await openDropOff();
     await pressAndSettle(/^Change the time/);
     fireEvent.changeText(screen.getByTestId('time-picker'), time);
-    await settleApp(1000);
+    await advanceAppTime(1000);
   }
 
   it('is the one that the driver picked', async () => {

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildDestination, buildSlip, buildSlips } from '../fakes/builders';
 import { disconnect, openTab, pressAndSettle, renderUnsentPickup } from '../support/cargoSteps';
-import { renderApp, settleApp } from '../support/renderApp';
+import { renderApp, advanceAppTime } from '../support/renderApp';
 
 const EMPTY_QUEUE = 'Nothing waiting to be sent';
 
@@ -31,7 +31,7 @@ describe('sync bar', () => {
   it('shows the offline badge and flags an old route', async () => {
     await renderApp({ initialUrl: '/on-board', prepare: disconnect });
 
-    await settleApp(5 * 60 * 60_000);
+    await advanceAppTime(5 * 60 * 60_000);
 
     expect(screen.getByText('Offline')).toBeOnTheScreen();
     expect(screen.getByText('Route out of date')).toBeOnTheScreen();
@@ -167,7 +167,7 @@ describe('Pending actions', () => {
   it('shows a waiting pickup with its slips and its age', async () => {
     await renderPending();
 
-    await settleApp(10.5 * 60_000);
+    await advanceAppTime(10.5 * 60_000);
 
     expect(screen.getByText(slip.readableId)).toBeOnTheScreen();
     expect(screen.getByText(/\(10 min ago\)/)).toBeOnTheScreen();

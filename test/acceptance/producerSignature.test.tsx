@@ -15,7 +15,7 @@ import {
   signPickup,
   startSigningAll,
 } from '../support/pickupSteps';
-import { settleApp } from '../support/renderApp';
+import { advanceAppTime } from '../support/renderApp';
 import { expectTargetSizes } from '../support/targetSizes';
 
 async function renderProducerSignature(slips = [buildSlip()]) {
@@ -26,7 +26,7 @@ async function renderProducerSignature(slips = [buildSlip()]) {
 
 async function pressSystemBack() {
   act(() => router.back());
-  await settleApp();
+  await advanceAppTime();
 }
 
 describe('the code', () => {
@@ -87,9 +87,9 @@ describe('the code', () => {
     pressKeys('12');
 
     act(() => app.device.lifecycle.emit(false));
-    await settleApp(120_000);
+    await advanceAppTime(120_000);
     act(() => app.device.lifecycle.emit(true));
-    await settleApp();
+    await advanceAppTime();
 
     expect(screen.getByLabelText('2 of 4 digits entered')).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ import {
   SIGNER_NAME,
   signPickup,
 } from '../support/pickupSteps';
-import { settleApp } from '../support/renderApp';
+import { advanceAppTime } from '../support/renderApp';
 import { expectTargetSizes } from '../support/targetSizes';
 
 const LARGE_CHANGE_WARNING = 'Differs from the estimate by 50% or more';
@@ -223,7 +223,7 @@ describe('when the disk is full', () => {
     const { app, slip } = await signOnFullDisk();
 
     app.device.storage.writeError = null;
-    await settleApp(500);
+    await advanceAppTime(500);
     await signCorrectedPickup();
 
     expect(app.api.getSlip(slip.id)).toMatchObject({ status: 'SENT', quantityGrams: 1_200_000 });

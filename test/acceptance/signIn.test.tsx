@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { buildCompany, buildOnBoardSlip, buildSlip, DRIVER, OTHER_DRIVER } from '../fakes/builders';
 import { disconnect, openTab, pressAndSettle, renderUnsentPickup } from '../support/cargoSteps';
-import { renderApp, settleApp } from '../support/renderApp';
+import { renderApp, advanceAppTime } from '../support/renderApp';
 
 const SIGN_IN = 'Sign in with Trackdéchets';
 
@@ -81,7 +81,7 @@ describe('sign-in', () => {
     const app = await renderApp({ prepare: ({ api }) => void (api.isOffline = true) });
 
     await act(() => app.runtime.actions.signOut());
-    await settleApp();
+    await advanceAppTime();
 
     expect(screen.getByText(SIGN_IN)).toBeOnTheScreen();
     expect(screen.queryByText('Signing in needs a connection.')).toBeNull();
@@ -204,7 +204,7 @@ describe('a phone that two drivers share', () => {
 
   it('sends nothing as the second driver, who sees only a count and an age', async () => {
     const app = await renderSecondDriver();
-    await settleApp(3 * 60_000);
+    await advanceAppTime(3 * 60_000);
 
     await openTab('Settings');
 
@@ -258,7 +258,7 @@ describe('an expired session', () => {
     app.api.revokeSessions();
 
     app.live.emitRouteChanged();
-    await settleApp(2000);
+    await advanceAppTime(2000);
 
     expect(screen).toHavePathname('/load-sheet');
     await pressAndSettle('Back');

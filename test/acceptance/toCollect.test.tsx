@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildCompany, buildPoint, buildSlip, buildSlips } from '../fakes/builders';
 import { pressButton } from '../support/interactions';
 import { listStopNames } from '../support/pickupSteps';
-import { renderApp, settleApp } from '../support/renderApp';
+import { renderApp, advanceAppTime } from '../support/renderApp';
 import { expectTargetSizes } from '../support/targetSizes';
 
 const points = [
@@ -44,7 +44,7 @@ describe('order of the stops', () => {
       fireEvent(screen.getByTestId('stop-list'), 'touchStart');
       app.device.location.position = { ...points[0]!.position!, accuracyMeters: 10 };
       await act(() => app.runtime.actions.refreshRoute());
-      await settleApp();
+      await advanceAppTime();
       return app;
     }
 
@@ -59,7 +59,7 @@ describe('order of the stops', () => {
       const app = await renderAndMove();
 
       act(() => app.device.lifecycle.emit(true));
-      await settleApp();
+      await advanceAppTime();
 
       expect(listStopNames()).toEqual(['Atelier', 'Émaillerie', 'Zinguerie']);
     });
@@ -68,7 +68,7 @@ describe('order of the stops', () => {
       await renderAndMove();
 
       await pressButton('Refresh the route');
-      await settleApp();
+      await advanceAppTime();
 
       expect(listStopNames()).toEqual(['Atelier', 'Émaillerie', 'Zinguerie']);
     });
@@ -188,7 +188,7 @@ describe('without stops', () => {
     app.api.setSlips([buildSlip()]);
 
     await pressButton('Refresh');
-    await settleApp();
+    await advanceAppTime();
 
     expect(listStopNames()).toEqual(['Garage des Tilleuls']);
   });

@@ -4,7 +4,7 @@ import type { Services } from '@/services/types';
 const INTERRUPTIBLE_SERVICES = ['api', 'storage', 'secureStorage', 'files'] as const;
 
 /** Runs every pending promise callback, and the timers that are due. Needs jest's fake timers. */
-export async function settle(elapsedMs = 0) {
+export async function advanceTime(elapsedMs = 0) {
   await jest.advanceTimersByTimeAsync(elapsedMs);
 }
 

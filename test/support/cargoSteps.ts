@@ -5,7 +5,7 @@ import type { Slip } from '@/api/types';
 import type { FakePhone } from '../fakes/phone';
 import { seedPickup } from '../fakes/seedPickup';
 
-import { renderApp, settleApp } from './renderApp';
+import { renderApp, advanceAppTime } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
@@ -31,15 +31,15 @@ export function renderUnsentPickup(
 
 export async function pressAndSettle(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }, { interval: 500 }));
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function openTab(name: string) {
   fireEvent.press(screen.getByRole('tab', { name }));
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function chooseOption(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
-  await settleApp();
+  await advanceAppTime();
 }

@@ -5,7 +5,7 @@ import type { Slip } from '@/api/types';
 import { PRODUCER_CODE, TRUCK_PLATE } from '../fakes/builders';
 
 import { pressButton } from './interactions';
-import { renderApp, settleApp } from './renderApp';
+import { renderApp, advanceAppTime } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
@@ -15,7 +15,7 @@ export const SIGNER_NAME = 'Dominique Petit';
 export async function renderStop(slips: Slip[], options: RenderOptions = {}) {
   const app = await renderApp({ slips, plates: [TRUCK_PLATE], ...options });
   await pressButton(/Open this stop|Ouvrir cet arrêt/);
-  await settleApp();
+  await advanceAppTime();
   return app;
 }
 
@@ -34,14 +34,14 @@ export async function startSigningAll() {
   const selectAll = screen.queryByRole('checkbox', { name: 'Select all', checked: false });
   if (selectAll) fireEvent.press(selectAll);
   await pressButton(/^Sign selected/);
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function signAsProducer(keys = PRODUCER_CODE) {
   fireEvent.changeText(screen.getByLabelText('Your name'), SIGNER_NAME);
   pressKeys(keys);
   await pressButton('Confirm');
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function renderReview(slips: Slip[], options: RenderOptions = {}) {
@@ -52,7 +52,7 @@ export async function renderReview(slips: Slip[], options: RenderOptions = {}) {
 }
 
 export async function openQuantityKeypad(rowIndex = 0) {
-  await settleApp(500);
+  await advanceAppTime(500);
   fireEvent.press(screen.getAllByRole('button', { name: /^Quantity of/ })[rowIndex]!);
 }
 
@@ -64,18 +64,18 @@ export async function enterQuantity(keys: string, rowIndex = 0) {
 
 export async function signPickup() {
   await pressButton('Sign pickup');
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function signCorrectedPickup() {
   await signPickup();
   await pressButton('Confirm and sign');
-  await settleApp();
+  await advanceAppTime();
 }
 
 export async function returnToRoute() {
   await pressButton(/^(Done|Back to the route)$/);
-  await settleApp();
+  await advanceAppTime();
 }
 
 export function listStopNames() {

@@ -5,11 +5,11 @@ import { RuntimeProvider } from '@/contexts/RuntimeContext';
 
 import { createFakePhone, type PhoneOptions } from '../fakes/phone';
 
-import { createAppProcess, settle } from './appProcess';
+import { createAppProcess, advanceTime } from './appProcess';
 
 /** Lets the app finish its pending work and render the result, `elapsedMs` later. */
-export async function settleApp(elapsedMs = 0) {
-  await act(() => settle(elapsedMs));
+export async function advanceAppTime(elapsedMs = 0) {
+  await act(() => advanceTime(elapsedMs));
 }
 
 /** Renders the real routes on a fake phone and server, under jest's fake timers. */
@@ -23,7 +23,7 @@ export async function renderApp(options: PhoneOptions & { initialUrl?: string } 
       return <RuntimeProvider runtime={appProcess.runtime}>{children}</RuntimeProvider>;
     }
     renderRouter('./app', { initialUrl, wrapper: Wrapper });
-    await settleApp();
+    await advanceAppTime();
     return appProcess;
   }
 
@@ -38,7 +38,7 @@ export async function renderApp(options: PhoneOptions & { initialUrl?: string } 
     async setOnline(isOnline: boolean) {
       phone.api.isOffline = !isOnline;
       act(() => phone.device.connectivity.emit(isOnline));
-      await settleApp();
+      await advanceAppTime();
     },
     /** Kills the app and starts it again on the same storage. */
     async restart(initialUrl?: string) {

@@ -4,7 +4,7 @@ import type { SlipLoad } from '@/domain/types';
 import { DRIVER, PRODUCER_CODE, TRUCK_PLATE } from '../fakes/builders';
 import { createFakePhone, type PhoneOptions } from '../fakes/phone';
 
-import { createAppProcess, settle } from './appProcess';
+import { createAppProcess, advanceTime } from './appProcess';
 
 interface SigningOptions {
   code?: string;
@@ -19,7 +19,7 @@ export async function startApp(options: PhoneOptions = {}) {
   const phone = await createFakePhone(options);
   let appProcess = createAppProcess(phone.services);
   let stopRuntime = appProcess.runtime.start();
-  await settle();
+  await advanceTime();
 
   const app = {
     api: phone.api,
@@ -61,17 +61,17 @@ export async function startApp(options: PhoneOptions = {}) {
     async sign(slips: Slip[], signing: SigningOptions = {}) {
       app.fillDraft(slips, signing);
       const batchId = await app.submitDraft(signing.plates);
-      await settle();
+      await advanceTime();
       return batchId;
     },
     async refresh() {
       await app.actions.refreshRoute();
-      await settle();
+      await advanceTime();
     },
     async setOnline(isOnline: boolean) {
       phone.api.isOffline = !isOnline;
       phone.device.connectivity.emit(isOnline);
-      await settle();
+      await advanceTime();
     },
     kill() {
       appProcess.kill();
@@ -81,7 +81,7 @@ export async function startApp(options: PhoneOptions = {}) {
       app.kill();
       appProcess = createAppProcess(phone.services);
       stopRuntime = appProcess.runtime.start();
-      await settle();
+      await advanceTime();
     },
   };
   return app;

@@ -1,5 +1,5 @@
 import { buildSlips, PRODUCER_CODE } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 const CORRECT_CODE = { code: PRODUCER_CODE, isSignedByEcoOrganisme: false };
@@ -41,9 +41,9 @@ describe('a refused code', () => {
 
   it('takes a new code and keeps the quantities, the names and the time', async () => {
     const { app, batchId } = await signWithWrongCode();
-    await settle(60_000);
+    await advanceTime(60_000);
     const id = await app.actions.resubmitCode(batchId, CORRECT_CODE);
-    await settle();
+    await advanceTime();
     const [refused, replacement] = app.api.receivedBatches;
     expect(replacement).toEqual({ ...refused, id, replacesBatchId: batchId, producerCode: '1234' });
     expect(app.getBatches()).toMatchObject([{ id, status: 'sent' }]);
@@ -53,7 +53,7 @@ describe('a refused code', () => {
     const { app, batchId } = await signWithWrongCode();
     const resubmit = () => app.actions.resubmitCode(batchId, CORRECT_CODE);
     const [firstId, secondId] = await Promise.all([resubmit(), resubmit()]);
-    await settle();
+    await advanceTime();
     expect(secondId).toBe(firstId);
     expect(app.api.receivedBatches).toHaveLength(2);
   });
@@ -72,7 +72,7 @@ describe('retryBatch', () => {
   it('sends only the refused slips, with the kept code, once the office has fixed the cause', async () => {
     const { app, slips, batchId } = await signWithRefusal('RECEIPT_MISSING');
     await app.actions.retryBatch(batchId);
-    await settle();
+    await advanceTime();
     expect(app.api.receivedBatches[1]).toMatchObject({
       replacesBatchId: batchId,
       slipIds: [slips[1].id],
@@ -86,7 +86,7 @@ describe('retryBatch', () => {
     const { app, slips, batchId } = await signWithRefusal('PLATE_INVALID');
     await app.actions.saveVehicle(['GH-456-IJ']);
     await app.actions.retryBatch(batchId);
-    await settle();
+    await advanceTime();
     expect(app.api.getSlip(slips[1].id).plates).toEqual(['GH-456-IJ']);
   });
 
@@ -97,7 +97,7 @@ describe('retryBatch', () => {
     const batchId = await app.sign(slips);
     expect(app.getBatches()).toMatchObject([{ status: 'refused', failure: 'READ_ONLY_ROLE' }]);
     await app.actions.retryBatch(batchId);
-    await settle();
+    await advanceTime();
     expect(app.getBatches()).toMatchObject([{ id: batchId, status: 'sent' }]);
   });
 });

@@ -4,7 +4,7 @@ import {
   buildSlip,
   DEPOT_POSITION,
 } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 async function startWithDropOff() {
@@ -108,7 +108,7 @@ describe('site edit', () => {
   it("gives way to a colleague's later edit", async () => {
     const { app, point, getStop } = await startWithStop();
     await app.actions.editSite(point.id, { position: null, accessNote: 'Gate B' });
-    await settle();
+    await advanceTime();
     app.api.siteEdits.push({ ...app.api.siteEdits[0], accessNote: 'Gate C' });
     await app.refresh();
     expect(getStop().accessNote).toBe('Gate C');
@@ -124,7 +124,7 @@ describe('site edit', () => {
     const { app, point, getStop } = await startWithStop();
     app.api.failNext('sendSiteEdit', 'READ_ONLY_ROLE');
     await app.actions.editSite(point.id, { position: null, accessNote: 'Gate B' });
-    await settle();
+    await advanceTime();
     expect(getStop()).toMatchObject({ accessNote: 'Gate B', siteSyncState: 'failed' });
   });
 });

@@ -7,14 +7,14 @@ import {
   DRIVER,
   OTHER_DRIVER,
 } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 async function signInAs(app, user) {
   app.api.user = user;
   await app.actions.signIn();
   await app.actions.selectCompany(app.api.companies[0]);
-  await settle();
+  await advanceTime();
 }
 
 async function startWithQueuedBatch(options = {}) {
@@ -73,7 +73,7 @@ describe('token refresh', () => {
       app.api.expireAccessTokens();
       app.api.failNext('refreshSession', fault);
       await app.setOnline(true);
-      await settle(30_000);
+      await advanceTime(30_000);
       expect(app.getSession().status).toBe('ready');
       expect(app.getStatuses()).toEqual(['sent']);
     },
@@ -96,7 +96,7 @@ describe('token refresh', () => {
     await app.setOnline(true);
     expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
     await app.actions.signIn();
-    await settle();
+    await advanceTime();
     expect(app.getStatuses()).toEqual(['sent']);
   });
 });
@@ -123,7 +123,7 @@ describe('signOut', () => {
     await app.actions.signOut();
     await app.setOnline(true);
     await signInAs(app, OTHER_DRIVER);
-    await settle(10 * 60_000);
+    await advanceTime(10 * 60_000);
     expect(app.api.receivedBatches).toEqual([]);
     expect(app.getSlip(slips[0]).placement).toBe('toCollect');
 
@@ -172,7 +172,7 @@ describe('switchEnvironment', () => {
     await signInAs(app, DRIVER);
     await app.sign(slips);
     await app.actions.switchEnvironment('prod');
-    await settle();
+    await advanceTime();
     expect(app.api.getSlip(slips[0].id, 'sandbox').status).toBe('SENT');
     expect(app.getSlip(slips[0]).status).toBe('SEALED');
     expect(app.getBatches()).toEqual([]);

@@ -1,7 +1,7 @@
 import { createRuntime } from '@/services/runtime';
 
 import { buildSlips, PRODUCER_CODE } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 import { countOtherUsersBatches } from './batchStorage';
@@ -82,7 +82,7 @@ describe('adding a batch', () => {
       app.fillDraft(slips);
       app.process.killAfter(operationCount);
       void app.submitDraft();
-      await settle();
+      await advanceTime();
       await app.restart();
       expect(app.getStoredCodes()).toHaveLength(app.getBatches().length);
     },
@@ -131,7 +131,7 @@ describe('stored batches', () => {
     app.device.storage.entries.set(key, '{');
     await app.restart();
     app.actions.dismissStorageProblems();
-    await settle();
+    await advanceTime();
     return { app, repairBatch: () => app.device.storage.entries.set(key, text) };
   }
 

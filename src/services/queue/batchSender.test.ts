@@ -1,7 +1,7 @@
 import { AppError } from '@/services/errors';
 
 import { buildPoint, buildSlip, buildSlips, PRODUCER_CODE } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 const TOTAL_BACKOFF_MS = 5_000 + 30_000 + 120_000 + 120_000;
@@ -65,7 +65,7 @@ describe('sending', () => {
     await app.sign(slips);
     app.api.isOffline = false;
     app.device.lifecycle.emit(true);
-    await settle();
+    await advanceTime();
     expect(app.getStatuses()).toEqual(['sent']);
     expect(app.runtime.network.store.getState().isOnline).toBe(true);
   });
@@ -75,7 +75,7 @@ describe('sending', () => {
     await app.setOnline(false);
     await app.sign(slips);
     app.api.isOffline = false;
-    await settle(30_000);
+    await advanceTime(30_000);
     expect(app.getStatuses()).toEqual(['sent']);
   });
 
@@ -92,7 +92,7 @@ describe('sending', () => {
     const { app, slips } = await startWithSlips(1);
     app.api.failNext('sendBatch', 'lostReply');
     await app.sign(slips);
-    await settle(5_000);
+    await advanceTime(5_000);
     expect(app.getStatuses()).toEqual(['sent']);
     expect(app.api.registers.prod.signedSlipIds).toEqual([slips[0].id]);
   });
@@ -104,12 +104,12 @@ describe('sending', () => {
     app.device.secureStorage.readError = new Error('User interaction is not allowed');
     await app.setOnline(true);
     await app.restart();
-    await settle(TOTAL_BACKOFF_MS);
+    await advanceTime(TOTAL_BACKOFF_MS);
     expect(app.getSession().status).toBe('ready');
     expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
 
     app.device.secureStorage.readError = null;
-    await settle(30_000);
+    await advanceTime(30_000);
     expect(app.getStatuses()).toEqual(['sent']);
   });
 });
@@ -120,11 +120,11 @@ describe('retries', () => {
     app.api.failNext('sendBatch', 'PLATFORM_UNAVAILABLE', 9);
     await app.sign(slips);
     for (const [index, delayMs] of [5_000, 30_000, 120_000, 120_000].entries()) {
-      await settle(delayMs - 1);
+      await advanceTime(delayMs - 1);
       expect(app.api.getCallCount('sendBatch')).toBe(index + 1);
-      await settle(1);
+      await advanceTime(1);
     }
-    await settle(TOTAL_BACKOFF_MS);
+    await advanceTime(TOTAL_BACKOFF_MS);
     expect(app.api.getCallCount('sendBatch')).toBe(5);
     expect(app.getStatuses()).toEqual(['exhausted']);
   });
@@ -133,10 +133,10 @@ describe('retries', () => {
     const { app, slips } = await startWithSlips(1);
     app.api.failNext('sendBatch', 'INTERNAL_ERROR', 5);
     await app.sign(slips);
-    await settle(TOTAL_BACKOFF_MS);
+    await advanceTime(TOTAL_BACKOFF_MS);
     expect(app.getSlip(slips[0])).toMatchObject({ placement: 'onBoard', syncState: 'failed' });
     app.device.lifecycle.emit(true);
-    await settle();
+    await advanceTime();
     expect(app.getStatuses()).toEqual(['sent']);
   });
 
@@ -144,10 +144,10 @@ describe('retries', () => {
     const { app, slips } = await startWithSlips(1);
     app.api.isOffline = true;
     await app.sign(slips);
-    await settle(TOTAL_BACKOFF_MS);
+    await advanceTime(TOTAL_BACKOFF_MS);
     expect(app.getStatuses()).toEqual(['exhausted']);
     app.api.isOffline = false;
-    await settle(5 * 60_000);
+    await advanceTime(5 * 60_000);
     expect(app.getStatuses()).toEqual(['sent']);
   });
 
@@ -155,7 +155,7 @@ describe('retries', () => {
     const { app, slips } = await startWithSlips(1);
     await app.setOnline(false);
     await app.sign(slips);
-    await settle(2 * TOTAL_BACKOFF_MS);
+    await advanceTime(2 * TOTAL_BACKOFF_MS);
     expect(app.getQueue().batches).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
   });
 
@@ -164,9 +164,9 @@ describe('retries', () => {
     const error = new AppError('RATE_LIMITED', 'Too many', { status: 429, retryAfterMs: 20_000 });
     app.api.failNext('sendBatch', error);
     await app.sign(slips);
-    await settle(19_999);
+    await advanceTime(19_999);
     expect(app.getStatuses()).toEqual(['waiting']);
-    await settle(1);
+    await advanceTime(1);
     expect(app.getStatuses()).toEqual(['sent']);
   });
 
@@ -176,7 +176,7 @@ describe('retries', () => {
     await app.sign(slips);
     expect(app.getBatches()).toMatchObject([{ status: 'waiting', failure: 'CODE_LOCKED_OUT' }]);
     app.api.refusals.clear();
-    await settle(10_000);
+    await advanceTime(10_000);
     expect(app.getStatuses()).toEqual(['sent']);
   });
 

@@ -2,7 +2,7 @@ import { predatesSignature } from '@/domain/pdfs';
 import { AppError } from '@/services/errors';
 
 import { buildOnBoardSlip, buildPoint, buildSlip, buildSlips } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 function listPdfPaths(app) {
@@ -81,10 +81,10 @@ describe('PDF synchronization', () => {
     const app = await refreshWithNewSlips(buildSlips(6), ({ api }) =>
       api.failNext('getSlipPdf', error),
     );
-    await settle(8_999);
+    await advanceTime(8_999);
     await app.refresh();
     expect(app.api.getCallCount('getSlipPdf')).toBe(4);
-    await settle(1);
+    await advanceTime(1);
     expect(listPdfPaths(app)).toHaveLength(6);
   });
 

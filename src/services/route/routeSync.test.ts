@@ -1,5 +1,5 @@
 import { buildSlip, buildSlips } from '../../../test/fakes/builders';
-import { settle } from '../../../test/support/appProcess';
+import { advanceTime } from '../../../test/support/appProcess';
 import { startApp } from '../../../test/support/startApp';
 
 function findRoutePath(app) {
@@ -70,7 +70,7 @@ describe('a refresh', () => {
     const app = await startApp({ slips: buildSlips(1) });
     const { route, localData } = app.getWorkspace();
     const { snapshot } = route.store.getState();
-    await settle(60_000);
+    await advanceTime(60_000);
     await app.refresh();
     expect(route.store.getState().snapshot).toBe(snapshot);
     expect(localData.store.getState().refreshedAt).toBe(new Date().toISOString());
@@ -81,11 +81,11 @@ describe('a refresh', () => {
     const app = await startApp({ slips: [slip] });
     const deliverRoute = delayNextRoute(app.api);
     void app.actions.refreshRoute();
-    await settle();
+    await advanceTime();
     await app.sign([slip]);
     app.api.isOffline = true;
     deliverRoute();
-    await settle();
+    await advanceTime();
     await app.restart();
     expect(app.getSlip(slip)).toMatchObject({ placement: 'onBoard', syncState: 'synced' });
   });
@@ -118,7 +118,7 @@ describe('updates', () => {
     const app = await startApp({ slips: [slip] });
     app.api.updateSlip(slip.id, { status: 'SENT', stage: 'ON_BOARD' });
     app.live.emitRouteChanged();
-    await settle();
+    await advanceTime();
     expect(app.getView().stops).toEqual([]);
   });
 
@@ -126,14 +126,14 @@ describe('updates', () => {
     const app = await startApp();
     const requestCount = app.api.getCallCount('getRoute');
     Array.from({ length: 10 }, () => app.live.emitRouteChanged());
-    await settle();
+    await advanceTime();
     expect(app.api.getCallCount('getRoute')).toBe(requestCount + 1);
   });
 
   it('polls when no live event arrives', async () => {
     const app = await startApp();
     app.api.setSlips(buildSlips(1));
-    await settle(5 * 60_000);
+    await advanceTime(5 * 60_000);
     expect(app.getView().slipsById.size).toBe(1);
   });
 });
