@@ -47,7 +47,8 @@ def create_temporary_database(server_url: str | None = None) -> Iterator[str]:
 def delete_rows(tables: Iterable[Table]) -> None:
     for table in tables:
         db.session.execute(table.delete())
-    db.session.commit()
+        # One transaction over all tables deadlocks with a request's cascading delete.
+        db.session.commit()
 
 
 def empty_all_tables() -> None:
