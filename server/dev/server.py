@@ -123,6 +123,9 @@ def main() -> None:
         print(f"Paraphe server listening on {settings.public_url}", flush=True)
         # Returns on KeyboardInterrupt, which SIGINT and SIGTERM raise.
         server.serve_forever()
+        # Ctrl-C arrives from the terminal, then again from the launcher.
+        for stop_signal in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(stop_signal, signal.SIG_IGN)
 
 
 if __name__ == "__main__":
