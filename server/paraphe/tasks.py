@@ -69,7 +69,12 @@ def init_tasks(app: Flask, settings: Settings, runtime: Runtime) -> None:
     app.extensions["celery"] = celery
 
 
-def enqueue(task: "Task[Any, Any]", *args: object, expires_seconds: float | None = None) -> None:
+def enqueue(
+    task: "Task[Any, Any]",
+    *args: object,
+    delay_seconds: float = 0,
+    expires_seconds: float | None = None,
+) -> None:
     """Queue `task` with JSON `args`, without waiting for the broker and without raising.
 
     When the broker is unreachable the task is dropped. Work that must happen is also recorded in
@@ -80,7 +85,7 @@ def enqueue(task: "Task[Any, Any]", *args: object, expires_seconds: float | None
 
     def publish() -> None:
         try:
-            celery.send_task(task_name, args, expires=expires_seconds)
+            celery.send_task(task_name, args, countdown=delay_seconds, expires=expires_seconds)
         except OperationalError:
             logger.warning("task_dropped", task=task_name)
 

@@ -72,9 +72,19 @@ def run_as_active_member(
 
 @shared_task
 def poll_active_companies() -> None:
-    expires_seconds = get_settings().poll_interval_seconds
-    for environment, org_id in db.session.execute(select_active_memberships().distinct()).all():
-        enqueue(poll_company, environment, org_id, expires_seconds=expires_seconds)
+    """Spread the polls over the interval, so that all phones do not refresh in the same second."""
+    interval_seconds = get_settings().poll_interval_seconds
+    query = select_active_memberships().distinct().order_by(MembershipCopy.org_id)
+    companies = db.session.execute(query).all()
+    for index, (environment, org_id) in enumerate(companies):
+        delay_seconds = interval_seconds * index / len(companies)
+        enqueue(
+            poll_company,
+            environment,
+            org_id,
+            delay_seconds=delay_seconds,
+            expires_seconds=delay_seconds + interval_seconds,
+        )
 
 
 @shared_task

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from dev.simulator import Fault, builders, office
@@ -43,6 +45,18 @@ def test_change_on_the_platform_is_announced_once(socket, poll, register, slip):
     poll()
 
     assert [event["name"] for event in socket.get_received()] == ["route_changed"]
+
+
+def test_companies_are_polled_at_evenly_spread_times(app, sign_in, register, monkeypatch):
+    for carrier in [builders.add_carrier(register) for _ in range(3)]:
+        sign_in(carrier).get(f"/route?company={carrier.org_id}")
+    send_task = Mock()
+    monkeypatch.setattr(app.extensions["celery"], "send_task", send_task)
+
+    with app.app_context():
+        poll_active_companies.run()
+
+    assert [call.kwargs["countdown"] for call in send_task.call_args_list] == [0, 20, 40]
 
 
 def test_unchanged_route_is_not_announced(socket, poll, simulator):
