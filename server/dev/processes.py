@@ -1,7 +1,9 @@
 """Child processes on loopback ports, for integration tests and benchmarks."""
 
 import contextlib
+import errno
 import os
+import secrets
 import signal
 import socket
 import subprocess
@@ -11,13 +13,23 @@ from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 LOOPBACK_HOST = "127.0.0.1"
+# Below the ephemeral ports, any of which an outgoing connection can take before the server binds.
+PORT_RANGE = range(10_000, 32_768)
 START_TIMEOUT_SECONDS = 90
 STOP_TIMEOUT_SECONDS = 5
 
 
 def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        return int(listener.getsockname()[1])
+    while True:
+        port = secrets.choice(PORT_RANGE)
+        with socket.socket() as probe:
+            try:
+                probe.bind((LOOPBACK_HOST, port))
+            except OSError as error:
+                if error.errno != errno.EADDRINUSE:
+                    raise
+            else:
+                return port
 
 
 def is_port_open(port: int) -> bool:
