@@ -11,6 +11,8 @@ worker_class = "gevent"
 worker_connections = 2000
 # Longer than a proxy's idle timeout, so that the proxy never reuses a connection being closed.
 keepalive = 75
+# The longest valid query string, percent-encoded, exceeds the default of 4,094 bytes.
+limit_request_line = 8190
 # Lets a signature batch finish during a restart.
 graceful_timeout = 30
 # Unused, and its default path would be shared by every instance on the host.

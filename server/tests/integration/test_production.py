@@ -158,6 +158,14 @@ def test_two_drivers_racing_for_a_slip_have_one_winner(
     assert simulator.log.transport_counts[slip.id, 0] == 1
 
 
+def test_longest_valid_query_reaches_the_application(stack):
+    query = dict.fromkeys(["state", "code", "error"], "\U0001f69a" * 200)
+
+    response = httpx.get(f"{stack.url}/auth/platform-callback", params=query)
+
+    assert "X-Request-ID" in response.headers
+
+
 def test_every_reply_has_a_date(stack):
     assert "Date" in httpx.head(f"{stack.url}/health").headers
 
