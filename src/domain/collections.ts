@@ -1,7 +1,19 @@
-import { dequal } from 'dequal/lite';
+function isContainer(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
 
+/** Compares JSON values only. Without a JIT, general-purpose libraries take twice as long. */
 export function isDeepEqual(left: unknown, right: unknown): boolean {
-  return dequal(left, right);
+  if (left === right) return true;
+  if (!isContainer(left) || !isContainer(right)) return false;
+  let keyCount = 0;
+  for (const key in left) {
+    const leftValue = left[key];
+    const rightValue = right[key];
+    if (leftValue !== rightValue && !isDeepEqual(leftValue, rightValue)) return false;
+    if (rightValue !== undefined) keyCount += 1;
+  }
+  return keyCount === Object.keys(right).length && Array.isArray(left) === Array.isArray(right);
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
