@@ -25,7 +25,7 @@ const commands = [
     env: {
       HOST: listenHost,
       PORT: ports.SERVER_PORT,
-      PUBLIC_URL: serverUrl,
+      PUBLIC_URL: process.env.PUBLIC_URL ?? serverUrl,
       SIMULATOR_URL: `http://${LOOPBACK_HOST}:${ports.SIMULATOR_PORT}`,
       SIMULATOR_PUBLIC_URL: `http://${publicHost}:${ports.SIMULATOR_PORT}`,
       APP_REDIRECT_URIS: `paraphe://auth,${expoGoUrl}/--/auth,${previewUrl}/auth`,
