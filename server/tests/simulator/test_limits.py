@@ -63,22 +63,20 @@ def test_failed_alias_keeps_earlier_mutations_and_skips_later_ones(api, register
     ]
 
 
-def list_concurrent_error_codes(api, simulator, slips):
-    # The latency keeps every call open until the last one has started.
-    simulator.latency = {"signEmissionForm": 1}
+def list_concurrent_error_codes(api, slips):
     body = [{"query": f"mutation {{ {build_emission(slip)} }}"} for slip in slips]
     errors = [error for reply in api.post_body(body).json for error in reply.get("errors", [])]
     return [error["extensions"]["code"] for error in errors]
 
 
-def test_concurrent_emissions_trigger_the_lockout(api, simulator, register, carrier):
+def test_concurrent_emissions_trigger_the_lockout(api, register, carrier):
     slips = [builders.add_slip(register, carrier) for _ in range(3)]
 
-    assert list_concurrent_error_codes(api, simulator, slips) == ["TOO_MANY_REQUESTS"]
+    assert list_concurrent_error_codes(api, slips) == ["TOO_MANY_REQUESTS"]
 
 
 def test_one_of_two_concurrent_signatures_of_a_slip_fails(api, simulator, slip):
-    assert list_concurrent_error_codes(api, simulator, [slip, slip]) == ["INTERNAL_SERVER_ERROR"]
+    assert list_concurrent_error_codes(api, [slip, slip]) == ["INTERNAL_SERVER_ERROR"]
     assert simulator.log.emission_counts == {slip.id: 1}
 
 

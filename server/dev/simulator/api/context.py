@@ -3,6 +3,7 @@
 import time
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from threading import Event
 
 from dev.simulator.accounts import User
 from dev.simulator.api.listing_cache import ListingCache
@@ -21,6 +22,15 @@ class RequestContext:
     user: User | None
     listing_cache: ListingCache
     executed_operations: list[str] = field(default_factory=list)
+    has_read: Event = field(default_factory=Event)
+    # The `has_read` event of each operation of the same array body.
+    array_read_events: list[Event] = field(default_factory=list)
+
+    def wait_for_array_reads(self) -> None:
+        """Let the array's operations all read before one writes, whatever the thread order."""
+        self.has_read.set()
+        for event in self.array_read_events:
+            event.wait()
 
 
 @dataclass(frozen=True)
@@ -32,6 +42,7 @@ class Call:
     base_url: str
     user: User
     operation: str
+    wait_for_array_reads: Callable[[], None]
 
     def has_permission(self, permission: str, org_ids: set[str]) -> bool:
         return bool(self.register.get_permitted_org_ids(self.user, permission) & org_ids)
@@ -46,6 +57,7 @@ class Call:
 
     def wait_between_read_and_write(self) -> None:
         """Spend half of the latency here, so that concurrent calls race as on the platform."""
+        self.wait_for_array_reads()
         time.sleep(self.simulator.latency.get(self.operation, 0) / 2)
 
 

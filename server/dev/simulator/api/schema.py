@@ -49,7 +49,12 @@ def _resolve_root_field(
     if context.user is None:
         raise UnauthenticatedError
     call = Call(
-        context.simulator, context.register, context.base_url, context.user, info.field_name
+        context.simulator,
+        context.register,
+        context.base_url,
+        context.user,
+        info.field_name,
+        context.wait_for_array_reads,
     )
     if info.field_name == "forms":
         slips = queries.list_forms(call, arguments)

@@ -8,6 +8,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from dev.simulator.api.context import RequestContext
 from dev.simulator.api.execution import (
+    OperationReply,
     OperationRequest,
     check_document,
     execute_operation,
@@ -56,6 +57,15 @@ def _create_context(operation: OperationRequest) -> RequestContext:
     return RequestContext(simulator, register, get_base_url(), user, listing_cache)
 
 
+def _execute_array_operation(
+    context: RequestContext, operation: OperationRequest
+) -> OperationReply:
+    try:
+        return execute_operation(context, operation)
+    finally:
+        context.has_read.set()
+
+
 @blueprint.post("/", strict_slashes=False)
 def execute_request() -> ResponseReturnValue:
     try:
@@ -69,6 +79,8 @@ def execute_request() -> ResponseReturnValue:
         return {"error": f"Batching is limited to {MAX_ARRAY_LENGTH} operations per request."}, 400
 
     contexts = [_create_context(operation) for operation in body]
+    for context in contexts:
+        context.array_read_events.extend(other.has_read for other in contexts)
     with ThreadPoolExecutor(MAX_ARRAY_LENGTH) as executor:
-        replies = list(executor.map(execute_operation, contexts, body))
+        replies = list(executor.map(_execute_array_operation, contexts, body))
     return [reply.body for reply in replies], max((reply.status for reply in replies), default=400)
